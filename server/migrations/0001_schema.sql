@@ -1,0 +1,323 @@
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visibility" text NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "activity_likes" (
+	"user_id" uuid NOT NULL,
+	"activity_id" uuid NOT NULL,
+	CONSTRAINT "activity_likes_user_id_activity_id_pk" PRIMARY KEY("user_id","activity_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "auth_sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"identifier_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"note" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "credits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"source_purchase_id" uuid NOT NULL,
+	"spent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "credits_sourcePurchaseId_unique" UNIQUE("source_purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "earnings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"gross_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"commission_cents" integer NOT NULL,
+	"net_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "earnings_purchaseId_starId_unique" UNIQUE("purchase_id","star_id"),
+	CONSTRAINT "earning_balances" CHECK ("earnings"."gross_cents" = "earnings"."fee_cents" + "earnings"."commission_cents" + "earnings"."net_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"store_tx_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entitlements_purchaseId_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "entitlements_storeTxId_unique" UNIQUE("store_tx_id")
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_intents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"product_kind" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"image_media_id" uuid,
+	"path" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"payment_method" text NOT NULL,
+	"card_payment_id" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"seller_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"product_kind" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"image_media_id" uuid,
+	"path" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"status" text NOT NULL,
+	"intent_id" uuid,
+	"provider" text NOT NULL,
+	"transaction_id" text,
+	"payment_due_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_transactionId_unique" UNIQUE("transaction_id"),
+	CONSTRAINT "purchase_amount_positive" CHECK ("purchases"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"method" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_purchaseId_unique" UNIQUE("purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'processing' NOT NULL,
+	"width" integer DEFAULT 0 NOT NULL,
+	"height" integer DEFAULT 0 NOT NULL,
+	"duration_ms" integer,
+	"blurhash" text,
+	"nudity_score" real,
+	"rejection_reason" text,
+	"target_type" text,
+	"target_id" uuid,
+	"is_withheld" boolean DEFAULT false NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"target_id" uuid,
+	"type" text NOT NULL,
+	"category" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"path" text NOT NULL,
+	"reminder_key" text,
+	"deliver_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "paid_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"caption" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"price_cents" integer NOT NULL,
+	"visibility" text NOT NULL,
+	"revision" jsonb,
+	"submitted_at" timestamp (3) with time zone,
+	"rejection_reason" text,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"star_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"fan_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_fan_id_star_id_pk" PRIMARY KEY("fan_id","star_id")
+);
+--> statement-breakpoint
+CREATE TABLE "star_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"field" text NOT NULL,
+	"occupation" text NOT NULL,
+	"bio" text NOT NULL,
+	"status" text NOT NULL,
+	"rejection_reason" text,
+	"proof_media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"follower_count" integer DEFAULT 0 NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follower_count_not_negative" CHECK ("star_profiles"."follower_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text DEFAULT 'fan' NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"search_name" text DEFAULT '' NOT NULL,
+	"email" text,
+	"phone" text,
+	"birth_date" date,
+	"terms_accepted_at" timestamp (3) with time zone,
+	"language" text DEFAULT 'en' NOT NULL,
+	"avatar_media_id" uuid,
+	"pending_avatar_media_id" uuid,
+	"account_status" text DEFAULT 'active' NOT NULL,
+	"muted_until" timestamp (3) with time zone,
+	"disabled_notification_categories" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credits" ADD CONSTRAINT "credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credits" ADD CONSTRAINT "credits_source_purchase_id_purchases_id_fk" FOREIGN KEY ("source_purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_intents" ADD CONSTRAINT "purchase_intents_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paid_posts" ADD CONSTRAINT "paid_posts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_entries" ADD CONSTRAINT "schedule_entries_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "star_profiles" ADD CONSTRAINT "star_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activities_star_id_published_at_id_visibility_index" ON "activities" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
+CREATE INDEX "activity_likes_activity_id_index" ON "activity_likes" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor_id_created_at_index" ON "audit_entries" USING btree ("actor_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cases_open_target_index" ON "cases" USING btree ("target_id","author_id") WHERE "cases"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "credits_user_id_index" ON "credits" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "earnings_star_id_created_at_id_index" ON "earnings" USING btree ("star_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "entitlements_user_id_ref_id_index" ON "entitlements" USING btree ("user_id","ref_id");--> statement-breakpoint
+CREATE INDEX "purchase_intents_buyer_id_created_at_index" ON "purchase_intents" USING btree ("buyer_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchase_intents_open_index" ON "purchase_intents" USING btree ("item_id","buyer_id") WHERE "purchase_intents"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "purchases_buyer_id_created_at_id_index" ON "purchases" USING btree ("buyer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "purchases_item_id_index" ON "purchases" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "purchases_intent_id_index" ON "purchases" USING btree ("intent_id");--> statement-breakpoint
+CREATE INDEX "purchases_undelivered_seller_index" ON "purchases" USING gin ("seller_ids") WHERE "purchases"."status" = 'paid';--> statement-breakpoint
+CREATE UNIQUE INDEX "purchases_pending_index" ON "purchases" USING btree ("item_id","buyer_id") WHERE "purchases"."status" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_target_id_index" ON "media" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "media_created_at_id_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending_review';--> statement-breakpoint
+CREATE INDEX "notifications_user_id_deliver_at_id_index" ON "notifications" USING btree ("user_id","deliver_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree ("reminder_key") WHERE "notifications"."reminder_key" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint
+CREATE INDEX "paid_posts_star_id_published_at_id_visibility_index" ON "paid_posts" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
+CREATE INDEX "paid_posts_submitted_at_id_index" ON "paid_posts" USING btree ("submitted_at","id") WHERE "paid_posts"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USING btree ("star_id","start_at");--> statement-breakpoint
+CREATE INDEX "follows_star_id_created_at_index" ON "follows" USING btree ("star_id","created_at");--> statement-breakpoint
+CREATE INDEX "star_profiles_status_follower_count_user_id_index" ON "star_profiles" USING btree ("status","follower_count","user_id");--> statement-breakpoint
+CREATE INDEX "star_profiles_status_applied_at_index" ON "star_profiles" USING btree ("status","applied_at");--> statement-breakpoint
+CREATE INDEX "users_hidden_index" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null or "users"."account_status" = 'banned';--> statement-breakpoint
+CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name" gin_trgm_ops);

@@ -1,0 +1,8 @@
+import type { Server } from 'node:net';
+
+export function getListeningPort(server: Server): number {
+  const address = server.address();
+  if (typeof address !== 'object' || !address)
+    throw new Error('server is not listening on a TCP port');
+  return address.port;
+}
