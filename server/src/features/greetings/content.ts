@@ -1,0 +1,6 @@
+import { unimplementedContent } from '../../unimplemented.js';
+import type { ContentHandlers } from '../cases/content-handler.js';
+
+export const greetingContentHandlers: ContentHandlers<'greeting'> = {
+  greeting: unimplementedContent,
+};

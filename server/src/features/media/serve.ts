@@ -1,0 +1,60 @@
+import { promisify } from 'node:util';
+import { eq } from 'drizzle-orm';
+import type { Response } from 'express';
+import type { AppContext } from '../../context.js';
+import { media } from '../../db/schema/media.js';
+import { AppError, requireFound } from '../../http/errors.js';
+import type { SessionUser } from '../users/session-user.js';
+import { isMediaReleased, isSignedQueryValid, toMediaAsset } from './assets.js';
+import { PURPOSE_POLICIES } from './purposes.js';
+import type { MediaAsset, MediaFileName } from './schemas.js';
+
+interface FileRequest {
+  mediaId: string;
+  fileName: MediaFileName;
+  expires?: number;
+  signature?: string;
+}
+
+export async function getOwnMedia(
+  context: AppContext,
+  user: SessionUser,
+  mediaId: string,
+): Promise<MediaAsset> {
+  const [row] = await context.db.select().from(media).where(eq(media.id, mediaId));
+  const isAllowed = row?.ownerId === user.id || user.role === 'staff';
+  return toMediaAsset(context, requireFound(isAllowed ? row : undefined, `Media ${mediaId}`));
+}
+
+export async function sendMediaFile(
+  context: AppContext,
+  request: FileRequest,
+  response: Response,
+): Promise<void> {
+  const { mediaId, fileName } = request;
+  const [foundRow] = await context.db.select().from(media).where(eq(media.id, mediaId));
+  const row = requireFound(foundRow, `Media ${mediaId}`);
+  const isLockedPreview = row.purpose === 'paid_post' && fileName === 'blurred.webp';
+  const isPublic =
+    isMediaReleased(row) && (PURPOSE_POLICIES[row.purpose].isPublic || isLockedPreview);
+  if (!isPublic && !isSignedQueryValid(context, mediaId, request)) {
+    throw new AppError(
+      403,
+      'forbidden',
+      `signature for media ${mediaId} is missing, invalid or expired`,
+    );
+  }
+
+  const headers = {
+    'Cache-Control': isPublic ? 'public, max-age=3600' : 'private, max-age=240',
+    'Cross-Origin-Resource-Policy': 'cross-origin',
+  };
+  const filePath = context.adapters.mediaStorage.getFilePath(mediaId, fileName);
+  const sendFile = promisify<void>((callback) =>
+    response.sendFile(filePath, { headers, cacheControl: false, dotfiles: 'allow' }, callback),
+  );
+  await sendFile().catch((error) => {
+    // A video player aborts range requests as a matter of course.
+    if (!response.destroyed) throw error;
+  });
+}

@@ -1,0 +1,4 @@
+import { unimplementedProduct } from '../../unimplemented.js';
+import type { ProductHandler } from '../ledger/product-handler.js';
+
+export const souvenirProduct: ProductHandler = unimplementedProduct;
