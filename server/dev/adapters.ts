@@ -1,0 +1,17 @@
+import { createProductionAdapters } from '../src/adapters/production.js';
+import type { Adapters } from '../src/adapters/types.js';
+import type { Config } from '../src/config.js';
+import type { FakeProviders } from './fakes/providers.js';
+
+/** The production adapters, with a fake wherever a provider would be needed. */
+export function createDevAdapters(
+  config: Config,
+  { outbox, storeGateway, cardGateway }: FakeProviders,
+): Adapters {
+  return {
+    ...createProductionAdapters(config),
+    smsSender: outbox.smsSender,
+    storeGateway,
+    cardGateway,
+  };
+}

@@ -1,0 +1,3 @@
+import type { Route } from '../../src/http/route.js';
+
+export const callsDevRoutes: Route[] = [];
