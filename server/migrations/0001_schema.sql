@@ -77,6 +77,55 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "fan_groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text,
+	"member_count" integer DEFAULT 0 NOT NULL,
+	"slow_mode_seconds" integer DEFAULT 0 NOT NULL,
+	"raid_mode_started_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "member_count_not_negative" CHECK ("fan_groups"."member_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_members_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_message_reactions" (
+	"user_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"reaction" text NOT NULL,
+	CONSTRAINT "group_message_reactions_user_id_message_id_reaction_pk" PRIMARY KEY("user_id","message_id","reaction")
+);
+--> statement-breakpoint
+CREATE TABLE "group_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"reply_to_id" uuid,
+	"reaction_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_mutes" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"muted_until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_mutes_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_read_markers" (
+	"user_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_read_markers_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
 CREATE TABLE "credits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -271,6 +320,18 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fan_groups" ADD CONSTRAINT "fan_groups_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_message_reactions" ADD CONSTRAINT "group_message_reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_message_reactions" ADD CONSTRAINT "group_message_reactions_message_id_group_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."group_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_messages" ADD CONSTRAINT "group_messages_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_messages" ADD CONSTRAINT "group_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_messages" ADD CONSTRAINT "group_messages_reply_to_id_group_messages_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."group_messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_mutes" ADD CONSTRAINT "group_mutes_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_mutes" ADD CONSTRAINT "group_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_read_markers" ADD CONSTRAINT "group_read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_read_markers" ADD CONSTRAINT "group_read_markers_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_source_purchase_id_purchases_id_fk" FOREIGN KEY ("source_purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -297,6 +358,12 @@ CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_open_target_index" ON "cases" USING btree ("target_id","author_id") WHERE "cases"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "fan_groups_member_count_id_index" ON "fan_groups" USING btree ("member_count","id");--> statement-breakpoint
+CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_message_reactions_message_id_index" ON "group_message_reactions" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "group_messages_group_id_created_at_id_index" ON "group_messages" USING btree ("group_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "group_messages_sender_id_created_at_index" ON "group_messages" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE INDEX "group_messages_reply_to_id_index" ON "group_messages" USING btree ("reply_to_id") WHERE "group_messages"."reply_to_id" is not null;--> statement-breakpoint
 CREATE INDEX "credits_user_id_index" ON "credits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "earnings_star_id_created_at_id_index" ON "earnings" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_ref_id_index" ON "entitlements" USING btree ("user_id","ref_id");--> statement-breakpoint
