@@ -214,6 +214,12 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refunds_purchaseId_unique" UNIQUE("purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_media_hashes" (
+	"media_id" uuid NOT NULL,
+	"hash" bit(64) NOT NULL,
+	CONSTRAINT "blocked_media_hashes_media_id_hash_pk" PRIMARY KEY("media_id","hash")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -225,6 +231,8 @@ CREATE TABLE "media" (
 	"duration_ms" integer,
 	"blurhash" text,
 	"nudity_score" real,
+	"text_rule" text,
+	"perceptual_hashes" text[] DEFAULT '{}' NOT NULL,
 	"rejection_reason" text,
 	"target_type" text,
 	"target_id" uuid,

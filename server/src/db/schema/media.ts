@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, real, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bit,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { MEDIA_KINDS, MEDIA_PURPOSES, MEDIA_STATUSES } from '../../features/media/purposes.js';
 import { CONTENT_TYPES } from '../../features/visibility/schemas.js';
 import { createIdColumn, createNowColumn, createTimeColumn } from '../columns.js';
@@ -18,6 +28,13 @@ export const media = pgTable(
     durationMs: integer(),
     blurhash: text(),
     nudityScore: real(),
+    /** The text check's rule that text or a QR code in the image matched. */
+    textRule: text(),
+    /** 64 binary digits per sampled frame. */
+    perceptualHashes: text()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     /** A code that the app translates. */
     rejectionReason: text(),
     /** The content that uses the upload; null until it is attached. */
@@ -35,4 +52,11 @@ export const media = pgTable(
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'pending_review'`),
   ],
+);
+
+/** Hashes of removed media. `mediaId` is no foreign key, because a hash outlives a purged upload. */
+export const blockedMediaHashes = pgTable(
+  'blocked_media_hashes',
+  { mediaId: uuid().notNull(), hash: bit({ dimensions: 64 }).notNull() },
+  (table) => [primaryKey({ columns: [table.mediaId, table.hash] })],
 );

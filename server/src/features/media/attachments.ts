@@ -4,6 +4,7 @@ import { media } from '../../db/schema/media.js';
 import { AppError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/job.js';
 import type { ContentType } from '../visibility/schemas.js';
+import { removeMediaFromBlocklist } from './blocklist.js';
 import { applyMediaDecisionJob } from './jobs.js';
 import type { MediaPurpose } from './purposes.js';
 
@@ -83,4 +84,15 @@ export async function decideMedia(
     .returning({ id: media.id });
   for (const { id } of rows) await enqueueJob(context, applyMediaDecisionJob, { mediaId: id });
   return rows.map(({ id }) => id);
+}
+
+/** Approves rejected uploads after an appeal, which also releases the content that uses them. */
+export async function reinstateMedia(context: AppContext, mediaIds: string[]): Promise<void> {
+  await removeMediaFromBlocklist(context, mediaIds);
+  const rows = await context.db
+    .update(media)
+    .set({ status: 'approved', rejectionReason: null, reviewedAt: new Date() })
+    .where(and(inArray(media.id, mediaIds), eq(media.status, 'rejected')))
+    .returning({ id: media.id });
+  for (const { id } of rows) await enqueueJob(context, applyMediaDecisionJob, { mediaId: id });
 }
