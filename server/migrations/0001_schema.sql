@@ -54,6 +54,54 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
 );
 --> statement-breakpoint
+CREATE TABLE "call_ratings" (
+	"slot_id" uuid NOT NULL,
+	"rater_id" uuid NOT NULL,
+	"score" integer NOT NULL,
+	"tags" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_ratings_slot_id_rater_id_pk" PRIMARY KEY("slot_id","rater_id"),
+	CONSTRAINT "call_score_in_range" CHECK ("call_ratings"."score" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "call_rule_acceptances" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"accepted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "call_settings" (
+	"star_id" uuid PRIMARY KEY NOT NULL,
+	"excluded_topics" text[] DEFAULT '{}' NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "call_slot_alerts" (
+	"star_id" uuid NOT NULL,
+	"fan_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_slot_alerts_star_id_fan_id_pk" PRIMARY KEY("star_id","fan_id")
+);
+--> statement-breakpoint
+CREATE TABLE "call_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"batch_id" uuid,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"length_min" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reserved_by" uuid,
+	"booked_by" uuid,
+	"purchase_id" uuid,
+	"name_pronunciation" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "call_slots_purchaseId_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "call_length_in_range" CHECK ("call_slots"."length_min" between 1 and 30),
+	CONSTRAINT "call_booking_has_purchase" CHECK ("call_slots"."status" <> 'booked' or ("call_slots"."booked_by" is not null and "call_slots"."purchase_id" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"source" text NOT NULL,
@@ -325,6 +373,16 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" 
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_ratings" ADD CONSTRAINT "call_ratings_slot_id_call_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."call_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_ratings" ADD CONSTRAINT "call_ratings_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_rule_acceptances" ADD CONSTRAINT "call_rule_acceptances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_settings" ADD CONSTRAINT "call_settings_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slot_alerts" ADD CONSTRAINT "call_slot_alerts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slot_alerts" ADD CONSTRAINT "call_slot_alerts_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_reserved_by_users_id_fk" FOREIGN KEY ("reserved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +422,11 @@ CREATE INDEX "audit_entries_actor_id_created_at_index" ON "audit_entries" USING 
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "call_slot_alerts_fan_id_index" ON "call_slot_alerts" USING btree ("fan_id");--> statement-breakpoint
+CREATE INDEX "call_slots_star_id_start_at_id_index" ON "call_slots" USING btree ("star_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "call_slots_booked_by_start_at_id_index" ON "call_slots" USING btree ("booked_by","start_at","id");--> statement-breakpoint
+CREATE INDEX "call_slots_batch_id_index" ON "call_slots" USING btree ("batch_id");--> statement-breakpoint
+CREATE INDEX "call_slots_open_index" ON "call_slots" USING btree ("start_at") WHERE "call_slots"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "cases_open_target_index" ON "cases" USING btree ("target_id","author_id") WHERE "cases"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "fan_groups_member_count_id_index" ON "fan_groups" USING btree ("member_count","id");--> statement-breakpoint
