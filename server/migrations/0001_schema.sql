@@ -104,13 +104,25 @@ CREATE TABLE "call_slots" (
 --> statement-breakpoint
 CREATE TABLE "cases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "cases_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"source" text NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	"author_id" uuid NOT NULL,
 	"snapshot" jsonb NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"severity" text NOT NULL,
+	"category" text,
+	"report_count" integer DEFAULT 0 NOT NULL,
+	"audience_count" integer DEFAULT 0 NOT NULL,
+	"priority" bigint NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"is_auto_hidden" boolean DEFAULT false NOT NULL,
+	"claimed_by_id" uuid,
+	"claim_expires_at" timestamp (3) with time zone,
+	"legal_hold_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
@@ -120,6 +132,7 @@ CREATE TABLE "reports" (
 	"target_id" uuid NOT NULL,
 	"category" text NOT NULL,
 	"note" text NOT NULL,
+	"edited_text" text,
 	"status" text DEFAULT 'open' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reports_reporterId_targetId_unique" UNIQUE("reporter_id","target_id")
@@ -317,6 +330,37 @@ CREATE TABLE "paid_posts" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "appeals" (
+	"decision_id" uuid PRIMARY KEY NOT NULL,
+	"case_id" uuid NOT NULL,
+	"statement" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "appeals_caseId_unique" UNIQUE("case_id")
+);
+--> statement-breakpoint
+CREATE TABLE "banned_identifiers" (
+	"identifier_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "decisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"staff_id" uuid,
+	"outcome" text NOT NULL,
+	"rule" text,
+	"note" text DEFAULT '' NOT NULL,
+	"sanction" text,
+	"sanction_ends_at" timestamp (3) with time zone,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "decisions_caseId_unique" UNIQUE("case_id")
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"star_id" uuid NOT NULL,
@@ -384,6 +428,7 @@ ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_reserved_by_users_id_fk" FOR
 ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_slots" ADD CONSTRAINT "call_slots_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cases" ADD CONSTRAINT "cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cases" ADD CONSTRAINT "cases_claimed_by_id_users_id_fk" FOREIGN KEY ("claimed_by_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fan_groups" ADD CONSTRAINT "fan_groups_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -411,6 +456,12 @@ ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_posts" ADD CONSTRAINT "paid_posts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_decision_id_decisions_id_fk" FOREIGN KEY ("decision_id") REFERENCES "public"."decisions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appeals" ADD CONSTRAINT "appeals_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "banned_identifiers" ADD CONSTRAINT "banned_identifiers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "decisions" ADD CONSTRAINT "decisions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_entries" ADD CONSTRAINT "schedule_entries_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -427,7 +478,11 @@ CREATE INDEX "call_slots_star_id_start_at_id_index" ON "call_slots" USING btree 
 CREATE INDEX "call_slots_booked_by_start_at_id_index" ON "call_slots" USING btree ("booked_by","start_at","id");--> statement-breakpoint
 CREATE INDEX "call_slots_batch_id_index" ON "call_slots" USING btree ("batch_id");--> statement-breakpoint
 CREATE INDEX "call_slots_open_index" ON "call_slots" USING btree ("start_at") WHERE "call_slots"."status" = 'open';--> statement-breakpoint
-CREATE UNIQUE INDEX "cases_open_target_index" ON "cases" USING btree ("target_id","author_id") WHERE "cases"."status" = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "cases_unclosed_target_index" ON "cases" USING btree ("target_id","author_id") WHERE "cases"."status" <> 'closed' and "cases"."source" <> 'appeal';--> statement-breakpoint
+CREATE INDEX "cases_priority_id_index" ON "cases" USING btree ("priority","id") WHERE "cases"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "cases_target_id_index" ON "cases" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "cases_author_id_index" ON "cases" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "cases_closed_at_index" ON "cases" USING btree ("closed_at");--> statement-breakpoint
 CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "fan_groups_member_count_id_index" ON "fan_groups" USING btree ("member_count","id");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
@@ -453,6 +508,8 @@ CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree (
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint
 CREATE INDEX "paid_posts_star_id_published_at_id_visibility_index" ON "paid_posts" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "paid_posts_submitted_at_id_index" ON "paid_posts" USING btree ("submitted_at","id") WHERE "paid_posts"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "banned_identifiers_user_id_index" ON "banned_identifiers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "decisions_user_id_created_at_id_index" ON "decisions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USING btree ("star_id","start_at");--> statement-breakpoint
 CREATE INDEX "follows_star_id_created_at_index" ON "follows" USING btree ("star_id","created_at");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_follower_count_user_id_index" ON "star_profiles" USING btree ("status","follower_count","user_id");--> statement-breakpoint
