@@ -330,6 +330,48 @@ CREATE TABLE "paid_posts" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "presence_intervals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"connected_at" timestamp (3) with time zone NOT NULL,
+	"disconnected_at" timestamp (3) with time zone,
+	"is_server_fault" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"is_muted_by_host" boolean DEFAULT false NOT NULL,
+	"is_removed" boolean DEFAULT false NOT NULL,
+	"client_id" uuid,
+	"session_id" uuid,
+	"node_id" uuid,
+	"feed_id" uuid,
+	"is_connected" boolean DEFAULT false NOT NULL,
+	"is_microphone_on" boolean DEFAULT true NOT NULL,
+	"is_camera_on" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "room_nodes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"change_job_name" text,
+	"starts_at" timestamp (3) with time zone,
+	"ends_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"is_ended_by_staff" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "appeals" (
 	"decision_id" uuid PRIMARY KEY NOT NULL,
 	"case_id" uuid NOT NULL,
@@ -456,6 +498,10 @@ ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_posts" ADD CONSTRAINT "paid_posts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appeals" ADD CONSTRAINT "appeals_decision_id_decisions_id_fk" FOREIGN KEY ("decision_id") REFERENCES "public"."decisions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appeals" ADD CONSTRAINT "appeals_case_id_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."cases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "banned_identifiers" ADD CONSTRAINT "banned_identifiers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -508,6 +554,10 @@ CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree (
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint
 CREATE INDEX "paid_posts_star_id_published_at_id_visibility_index" ON "paid_posts" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "paid_posts_submitted_at_id_index" ON "paid_posts" USING btree ("submitted_at","id") WHERE "paid_posts"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "presence_intervals_room_id_connected_at_index" ON "presence_intervals" USING btree ("room_id","connected_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "presence_intervals_open_index" ON "presence_intervals" USING btree ("room_id","user_id") WHERE "presence_intervals"."disconnected_at" is null;--> statement-breakpoint
+CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "rooms_starts_at_id_index" ON "rooms" USING btree ("starts_at","id") WHERE "rooms"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "banned_identifiers_user_id_index" ON "banned_identifiers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "decisions_user_id_created_at_id_index" ON "decisions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USING btree ("star_id","start_at");--> statement-breakpoint
