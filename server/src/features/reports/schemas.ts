@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { REPORT_CATEGORIES } from '../../db/schema/cases.js';
+import { reportCategorySchema } from '../cases/schemas.js';
 import { createExemptTextSchema } from '../text-check/schemas.js';
 import { contentTypeSchema } from '../visibility/schemas.js';
-
-export const reportCategorySchema = z.enum(REPORT_CATEGORIES).meta({ id: 'ReportCategory' });
 
 export const reportInputSchema = z
   .object({
@@ -13,3 +11,4 @@ export const reportInputSchema = z
     note: createExemptTextSchema('read by staff only, and may quote the abuse', 500, 0).default(''),
   })
   .meta({ id: 'ReportInput' });
+export type ReportInput = z.infer<typeof reportInputSchema>;
