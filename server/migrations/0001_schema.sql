@@ -275,6 +275,25 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refunds_purchaseId_unique" UNIQUE("purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "live_calls" (
+	"slot_id" uuid PRIMARY KEY NOT NULL,
+	"extra_minutes" integer DEFAULT 0 NOT NULL,
+	"topic_prompt_at" timestamp (3) with time zone,
+	"stop_cause" text,
+	"stopped_by" uuid,
+	"stopped_at" timestamp (3) with time zone,
+	"evidence_media_id" uuid,
+	"photo_status" text DEFAULT 'none' NOT NULL,
+	"photo_requested_by" uuid,
+	"photo_due_at" timestamp (3) with time zone,
+	"photo_media_id" uuid,
+	"photo_date" text,
+	"outcome" text,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"connected_seconds" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_media_hashes" (
 	"media_id" uuid NOT NULL,
 	"hash" bit(64) NOT NULL,
@@ -494,6 +513,11 @@ ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOR
 ALTER TABLE "purchase_intents" ADD CONSTRAINT "purchase_intents_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_slot_id_call_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."call_slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_stopped_by_users_id_fk" FOREIGN KEY ("stopped_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_evidence_media_id_media_id_fk" FOREIGN KEY ("evidence_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_requested_by_users_id_fk" FOREIGN KEY ("photo_requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_media_id_media_id_fk" FOREIGN KEY ("photo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -13,6 +13,16 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   CONTACT_EMAIL: z.email(),
+  JANUS_URL: z.url({ protocol: /^wss?$/ }).optional(),
+  JANUS_API_SECRET: z.string().min(16).optional(),
+  /** The address at which Janus reaches this node, to send it the packets of a still frame. */
+  NODE_PRIVATE_ADDRESS: z.ipv4().default('127.0.0.1'),
+  TURN_URLS: z
+    .string()
+    .transform((value) => value.split(',').map((url) => url.trim()))
+    .pipe(z.array(z.string().regex(/^turns?:\S+$/)))
+    .optional(),
+  TURN_SECRET: z.string().min(16).optional(),
   CURRENCY: z
     .string()
     .regex(/^[A-Z]{3}$/)

@@ -1,6 +1,7 @@
 import type { Config } from '../config.js';
 import { AppError } from '../http/errors.js';
 import { createDiskMediaStorage } from './disk-media-storage.js';
+import { createJanusMediaServer } from './janus/media-server.js';
 import { createMediaAnalyzer } from './media-analyzer/analyzer.js';
 import { createSmtpMailer } from './smtp-mailer.js';
 import type { Adapters } from './types.js';
@@ -20,6 +21,7 @@ export function createProductionAdapters(config: Config): Adapters {
     mailer: createSmtpMailer(config),
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     mediaAnalyzer: createMediaAnalyzer(),
+    mediaServer: createJanusMediaServer(config),
     smsSender: { sendSms: refuseSms },
     storeGateway: {
       verifyReceipt: refuseStore,

@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { MediaAnalyzer } from './media-analyzer/types.js';
+import type { MediaServer } from './media-server.js';
 
 export interface Mailer {
   sendMail: (mail: { to: string; subject: string; text: string }) => Promise<void>;
@@ -65,4 +66,5 @@ export interface Adapters {
   cardGateway: CardGateway;
   mediaStorage: MediaStorage;
   mediaAnalyzer: MediaAnalyzer;
+  mediaServer: MediaServer;
 }

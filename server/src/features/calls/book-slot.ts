@@ -6,6 +6,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../lib/time.js';
 import type { Purchase } from '../ledger/product-handler.js';
 import { notifyUsers, scheduleReminder } from '../notifications/service.js';
 import { callNotifications, publishBookingChange } from './events.js';
+import { scheduleLiveCall } from './live/sync.js';
 import { getCallPath, type CallSlot } from './slots.js';
 
 const LOBBY_REMINDER_MS = 10 * MINUTE_MS;
@@ -52,6 +53,7 @@ export async function bookSlot(context: AppContext, purchase: Purchase): Promise
     .where(eq(callSlots.id, purchase.itemId))
     .returning();
   const slot = requireFound(row, `Call slot ${purchase.itemId}`);
+  await scheduleLiveCall(context, slot);
   await scheduleCallReminders(context, slot, purchase.buyerId);
   await notifyUsers(context, [slot.starId], {
     kind: callNotifications.booked,

@@ -61,6 +61,15 @@ async function updateMembers(
   return rows.length > 0;
 }
 
+export async function updateSession(
+  context: AppContext,
+  key: SessionKey,
+  changes: Pick<typeof roomMembers.$inferInsert, 'feedId' | 'isMicrophoneOn' | 'isCameraOn'>,
+): Promise<void> {
+  await updateMembers(context, matchSession(key), changes);
+  publishRoomChange(context, key.roomId);
+}
+
 export async function recordConnection(
   context: AppContext,
   key: SessionKey,
