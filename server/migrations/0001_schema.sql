@@ -450,6 +450,16 @@ CREATE TABLE "star_profiles" (
 	CONSTRAINT "follower_count_not_negative" CHECK ("star_profiles"."follower_count" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "text_terms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"text" text NOT NULL,
+	"normalized_text" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "text_terms_normalizedText_unique" UNIQUE("normalized_text")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"role" text DEFAULT 'fan' NOT NULL,
@@ -536,6 +546,7 @@ ALTER TABLE "schedule_entries" ADD CONSTRAINT "schedule_entries_star_id_users_id
 ALTER TABLE "follows" ADD CONSTRAINT "follows_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "star_profiles" ADD CONSTRAINT "star_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_terms" ADD CONSTRAINT "text_terms_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_star_id_published_at_id_visibility_index" ON "activities" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "activity_likes_activity_id_index" ON "activity_likes" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
@@ -588,5 +599,6 @@ CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USI
 CREATE INDEX "follows_star_id_created_at_index" ON "follows" USING btree ("star_id","created_at");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_follower_count_user_id_index" ON "star_profiles" USING btree ("status","follower_count","user_id");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_applied_at_index" ON "star_profiles" USING btree ("status","applied_at");--> statement-breakpoint
+CREATE INDEX "text_terms_kind_created_at_id_index" ON "text_terms" USING btree ("kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_hidden_index" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null or "users"."account_status" = 'banned';--> statement-breakpoint
 CREATE INDEX "users_search_name_index" ON "users" USING gin ("search_name" gin_trgm_ops);

@@ -2,11 +2,14 @@ import { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import { AppError } from '../../http/errors.js';
 import type { SessionUser } from '../users/session-user.js';
-import { checkText } from './check-text.js';
+import { checkText, type TextVerdict } from './check-text.js';
+import { textPolicySchema, type TextPolicy } from './schemas.js';
+import { getTextCheckSettings } from './terms.js';
 
 interface TextField {
   field: string;
   text: string;
+  policy: TextPolicy;
 }
 
 const objectSchema = z.record(z.string(), z.unknown());
@@ -16,8 +19,10 @@ function collectCheckedFields(
   value: unknown,
   path: string[] = [],
 ): TextField[] {
-  if (typeof value === 'string' && z.globalRegistry.get(schema)?.['x-text-check'] === 'checked') {
-    return value === '' ? [] : [{ field: path.join('.'), text: value }];
+  const metadata = z.globalRegistry.get(schema);
+  if (typeof value === 'string' && metadata?.['x-text-check'] === 'checked') {
+    const policy = textPolicySchema.parse(metadata['x-text-policy']);
+    return value === '' ? [] : [{ field: path.join('.'), text: value, policy }];
   }
   if (
     schema instanceof z.ZodOptional ||
@@ -26,6 +31,7 @@ function collectCheckedFields(
   ) {
     return collectCheckedFields(schema.unwrap(), value, path);
   }
+  if (schema instanceof z.ZodPipe) return collectCheckedFields(schema.in, value, path);
   if (schema instanceof z.ZodUnion)
     return schema.options.flatMap((option) => collectCheckedFields(option, value, path));
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
@@ -42,31 +48,57 @@ function collectCheckedFields(
   return [];
 }
 
+type FieldVerdict = TextVerdict & { field: string };
+
+/** Omits the score, with which a sender could search for wording that passes. */
+function describeVerdict({ field, rule, spans }: FieldVerdict, canSendAnyway: boolean) {
+  return { field, rule, spans, canSendAnyway };
+}
+
+function assertNotMuted(user: SessionUser): void {
+  if (user.mutedUntil && user.mutedUntil > new Date()) {
+    throw new AppError(403, 'account_muted', `User ${user.id} is muted`, {
+      mutedUntil: user.mutedUntil,
+    });
+  }
+}
+
 /** Checks every checked field of `body`. Returns whether the content must be held for staff. */
-export function checkRequestText(
-  _context: AppContext,
+export async function checkRequestText(
+  context: AppContext,
   user: SessionUser,
   bodySchema: z.ZodType,
   body: unknown,
 ): Promise<boolean> {
   const fields = collectCheckedFields(bodySchema, body);
-  if (fields.length > 0 && user.mutedUntil && user.mutedUntil > new Date()) {
-    throw new AppError(403, 'account_muted', `User ${user.id} is muted`, {
-      mutedUntil: user.mutedUntil,
-    });
+  if (fields.length === 0) return false;
+  assertNotMuted(user);
+
+  const settings = await getTextCheckSettings(context);
+  const verdicts = fields.map(({ field, text, policy }) => ({
+    field,
+    ...checkText(text, policy, settings),
+  }));
+  const blocked = verdicts.find(({ result }) => result === 'block');
+  if (blocked) {
+    throw new AppError(
+      422,
+      'text_blocked',
+      `Field ${blocked.field} breaks rule ${blocked.rule}`,
+      describeVerdict(blocked, false),
+    );
   }
 
-  const verdicts = fields.map(({ field, text }) => ({ field, ...checkText(text) }));
-  const blocked = verdicts.find((verdict) => verdict.result === 'block');
-  if (blocked)
-    throw new AppError(422, 'text_blocked', `Field ${blocked.field} breaks a rule`, blocked);
-
-  const warned = verdicts.find((verdict) => verdict.result === 'warn');
-  if (!warned) return Promise.resolve(false);
-  if (objectSchema.parse(body).sendAnyway === true) return Promise.resolve(true);
+  const warned = verdicts.find(({ result }) => result === 'warn');
+  if (objectSchema.safeParse(body).data?.sendAnyway === true) return warned !== undefined;
   const canSendAnyway = bodySchema instanceof z.ZodObject && 'sendAnyway' in bodySchema.shape;
-  throw new AppError(422, 'text_warning', `Field ${warned.field} may be abusive`, {
-    ...warned,
-    canSendAnyway,
-  });
+  // The offer of support interrupts only where the author can go on to publish the text as it is.
+  const prompted = warned ?? verdicts.find(({ rule }) => canSendAnyway && rule === 'self_harm');
+  if (!prompted) return false;
+  throw new AppError(
+    422,
+    'text_warning',
+    `Field ${prompted.field} matches rule ${prompted.rule}`,
+    describeVerdict(prompted, canSendAnyway),
+  );
 }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { TEXT_RULES } from './rules/pattern.js';
+
+export const textRuleSchema = z.enum(TEXT_RULES).meta({ id: 'TextRule' });
 
 /**
  * - `message`: every rule and the classifier.
