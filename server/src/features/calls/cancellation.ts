@@ -12,6 +12,7 @@ import {
   refundPurchase,
 } from '../ledger/refunds.js';
 import { cancelReminders, notifyUsers } from '../notifications/service.js';
+import { endRoom } from '../rooms/service.js';
 import { removeScheduleEntries } from '../schedule/service.js';
 import { sendSlotAlertsJob } from './alerts.js';
 import { getReminderKey } from './book-slot.js';
@@ -25,6 +26,7 @@ async function closeSlot(context: AppContext, slot: CallSlot, status: 'refunded'
     .where(eq(callSlots.id, slot.id));
   await removeScheduleEntries(context, [slot.id]);
   await cancelReminders(context, getReminderKey(slot.id));
+  await endRoom(context, slot.id);
   publishBookingChange(context, slot);
 }
 
