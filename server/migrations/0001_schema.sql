@@ -187,6 +187,36 @@ CREATE TABLE "group_read_markers" (
 	CONSTRAINT "group_read_markers_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
 );
 --> statement-breakpoint
+CREATE TABLE "greeting_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"fan_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"recipient" text NOT NULL,
+	"occasion" text NOT NULL,
+	"occasion_date" date NOT NULL,
+	"note" text NOT NULL,
+	"request_visibility" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"is_reserved" boolean DEFAULT false NOT NULL,
+	"purchase_id" uuid,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"video_media_id" uuid,
+	"video_visibility" text,
+	"decline_reason" text,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "greeting_orders_purchaseId_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "greeting_orders_videoMediaId_unique" UNIQUE("video_media_id"),
+	CONSTRAINT "greeting_paid_has_purchase" CHECK (("greeting_orders"."status" = 'draft') = ("greeting_orders"."purchase_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "greeting_settings" (
+	"star_id" uuid PRIMARY KEY NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	"price_cents" integer NOT NULL,
+	"max_open_orders" integer
+);
+--> statement-breakpoint
 CREATE TABLE "credits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -347,6 +377,50 @@ CREATE TABLE "paid_posts" (
 	"submitted_at" timestamp (3) with time zone,
 	"rejection_reason" text,
 	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qa_bundles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"total" integer NOT NULL,
+	"remaining" integer NOT NULL,
+	"first_question_at" timestamp (3) with time zone,
+	"first_reply_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "qa_bundles_purchaseId_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "qa_remaining_in_range" CHECK ("qa_bundles"."remaining" between 0 and "qa_bundles"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "qa_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"bundle_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"question_status" text,
+	"question_number" integer,
+	"question_id" uuid,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qa_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"question_count" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qa_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"fan_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	CONSTRAINT "qa_threads_fanId_starId_unique" UNIQUE("fan_id","star_id")
 );
 --> statement-breakpoint
 CREATE TABLE "presence_intervals" (
@@ -514,6 +588,10 @@ ALTER TABLE "group_mutes" ADD CONSTRAINT "group_mutes_group_id_fan_groups_id_fk"
 ALTER TABLE "group_mutes" ADD CONSTRAINT "group_mutes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_read_markers" ADD CONSTRAINT "group_read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_read_markers" ADD CONSTRAINT "group_read_markers_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "greeting_settings" ADD CONSTRAINT "greeting_settings_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_source_purchase_id_purchases_id_fk" FOREIGN KEY ("source_purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -532,6 +610,14 @@ ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_posts" ADD CONSTRAINT "paid_posts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_bundles" ADD CONSTRAINT "qa_bundles_thread_id_qa_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."qa_threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_bundles" ADD CONSTRAINT "qa_bundles_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_messages" ADD CONSTRAINT "qa_messages_thread_id_qa_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."qa_threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_messages" ADD CONSTRAINT "qa_messages_bundle_id_qa_bundles_id_fk" FOREIGN KEY ("bundle_id") REFERENCES "public"."qa_bundles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_messages" ADD CONSTRAINT "qa_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_offers" ADD CONSTRAINT "qa_offers_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_threads" ADD CONSTRAINT "qa_threads_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_threads" ADD CONSTRAINT "qa_threads_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -571,6 +657,9 @@ CREATE INDEX "group_message_reactions_message_id_index" ON "group_message_reacti
 CREATE INDEX "group_messages_group_id_created_at_id_index" ON "group_messages" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "group_messages_sender_id_created_at_index" ON "group_messages" USING btree ("sender_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_messages_reply_to_id_index" ON "group_messages" USING btree ("reply_to_id") WHERE "group_messages"."reply_to_id" is not null;--> statement-breakpoint
+CREATE INDEX "greeting_orders_star_id_status_due_at_id_index" ON "greeting_orders" USING btree ("star_id","status","due_at","id");--> statement-breakpoint
+CREATE INDEX "greeting_orders_star_id_closed_at_id_index" ON "greeting_orders" USING btree ("star_id","closed_at","id");--> statement-breakpoint
+CREATE INDEX "greeting_orders_fan_id_created_at_id_index" ON "greeting_orders" USING btree ("fan_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "credits_user_id_index" ON "credits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "earnings_star_id_created_at_id_index" ON "earnings" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_ref_id_index" ON "entitlements" USING btree ("user_id","ref_id");--> statement-breakpoint
@@ -589,6 +678,11 @@ CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree (
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint
 CREATE INDEX "paid_posts_star_id_published_at_id_visibility_index" ON "paid_posts" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "paid_posts_submitted_at_id_index" ON "paid_posts" USING btree ("submitted_at","id") WHERE "paid_posts"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "qa_bundles_thread_id_index" ON "qa_bundles" USING btree ("thread_id");--> statement-breakpoint
+CREATE INDEX "qa_messages_thread_id_created_at_id_index" ON "qa_messages" USING btree ("thread_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "qa_messages_waiting_index" ON "qa_messages" USING btree ("thread_id","created_at") WHERE "qa_messages"."question_status" = 'waiting';--> statement-breakpoint
+CREATE INDEX "qa_offers_star_id_index" ON "qa_offers" USING btree ("star_id");--> statement-breakpoint
+CREATE INDEX "qa_threads_star_id_last_message_at_id_index" ON "qa_threads" USING btree ("star_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "presence_intervals_room_id_connected_at_index" ON "presence_intervals" USING btree ("room_id","connected_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "presence_intervals_open_index" ON "presence_intervals" USING btree ("room_id","user_id") WHERE "presence_intervals"."disconnected_at" is null;--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
