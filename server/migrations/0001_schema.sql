@@ -15,6 +15,21 @@ CREATE TABLE "activity_likes" (
 	CONSTRAINT "activity_likes_user_id_activity_id_pk" PRIMARY KEY("user_id","activity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"advertiser" text NOT NULL,
+	"text" text NOT NULL,
+	"link_url" text NOT NULL,
+	"media_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"view_count" bigint DEFAULT 0 NOT NULL,
+	"tap_count" bigint DEFAULT 0 NOT NULL,
+	"visibility" text NOT NULL,
+	CONSTRAINT "ad_times_ordered" CHECK ("ads"."start_at" < "ads"."end_at")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"actor_id" uuid NOT NULL,
@@ -22,6 +37,51 @@ CREATE TABLE "audit_entries" (
 	"target_id" uuid NOT NULL,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audition_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "audition_entries_entry_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 101 CACHE 1),
+	"audition_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"round" integer DEFAULT 1 NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"is_showcased" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "audition_entries_userId_auditionId_unique" UNIQUE("user_id","audition_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audition_rounds" (
+	"audition_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"task" text NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "audition_rounds_audition_id_round_pk" PRIMARY KEY("audition_id","round")
+);
+--> statement-breakpoint
+CREATE TABLE "audition_submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"round" integer NOT NULL,
+	"video_media_id" uuid NOT NULL,
+	"visibility" text NOT NULL,
+	"decision" text,
+	"feedback" text DEFAULT '' NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audition_submissions_entryId_round_unique" UNIQUE("entry_id","round")
+);
+--> statement-breakpoint
+CREATE TABLE "auditions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"title" text NOT NULL,
+	"brief" text NOT NULL,
+	"cover_media_id" uuid NOT NULL,
+	"opens_at" timestamp (3) with time zone NOT NULL,
+	"current_round" integer DEFAULT 1 NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"visibility" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "auth_sessions" (
@@ -215,6 +275,50 @@ CREATE TABLE "greeting_settings" (
 	"is_enabled" boolean NOT NULL,
 	"price_cents" integer NOT NULL,
 	"max_open_orders" integer
+);
+--> statement-breakpoint
+CREATE TABLE "group_activities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"group_a_id" uuid NOT NULL,
+	"group_b_id" uuid NOT NULL,
+	"stance_a" text NOT NULL,
+	"stance_b" text NOT NULL,
+	"votes_a" integer DEFAULT 0 NOT NULL,
+	"votes_b" integer DEFAULT 0 NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone,
+	"announced_status" text,
+	CONSTRAINT "group_activity_groups_differ" CHECK ("group_activities"."group_a_id" <> "group_activities"."group_b_id"),
+	CONSTRAINT "group_activity_times_ordered" CHECK ("group_activities"."start_at" < "group_activities"."end_at")
+);
+--> statement-breakpoint
+CREATE TABLE "group_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_entry_likes" (
+	"user_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	CONSTRAINT "group_entry_likes_user_id_entry_id_pk" PRIMARY KEY("user_id","entry_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_votes" (
+	"activity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	CONSTRAINT "group_votes_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "credits" (
@@ -558,7 +662,13 @@ CREATE TABLE "users" (
 ALTER TABLE "activities" ADD CONSTRAINT "activities_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audition_entries" ADD CONSTRAINT "audition_entries_audition_id_auditions_id_fk" FOREIGN KEY ("audition_id") REFERENCES "public"."auditions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audition_entries" ADD CONSTRAINT "audition_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audition_rounds" ADD CONSTRAINT "audition_rounds_audition_id_auditions_id_fk" FOREIGN KEY ("audition_id") REFERENCES "public"."auditions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audition_submissions" ADD CONSTRAINT "audition_submissions_entry_id_audition_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."audition_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auditions" ADD CONSTRAINT "auditions_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -592,6 +702,16 @@ ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_fan_id_users_id_fk
 ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "greeting_orders" ADD CONSTRAINT "greeting_orders_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "greeting_settings" ADD CONSTRAINT "greeting_settings_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_activities" ADD CONSTRAINT "group_activities_group_a_id_fan_groups_id_fk" FOREIGN KEY ("group_a_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_activities" ADD CONSTRAINT "group_activities_group_b_id_fan_groups_id_fk" FOREIGN KEY ("group_b_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_entries" ADD CONSTRAINT "group_entries_activity_id_group_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."group_activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_entries" ADD CONSTRAINT "group_entries_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_entries" ADD CONSTRAINT "group_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_entry_likes" ADD CONSTRAINT "group_entry_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_entry_likes" ADD CONSTRAINT "group_entry_likes_entry_id_group_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."group_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_activity_id_group_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."group_activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_source_purchase_id_purchases_id_fk" FOREIGN KEY ("source_purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -635,9 +755,12 @@ ALTER TABLE "star_profiles" ADD CONSTRAINT "star_profiles_user_id_users_id_fk" F
 ALTER TABLE "text_terms" ADD CONSTRAINT "text_terms_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_star_id_published_at_id_visibility_index" ON "activities" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "activity_likes_activity_id_index" ON "activity_likes" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "ads_end_at_id_index" ON "ads" USING btree ("end_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_created_at_index" ON "audit_entries" USING btree ("actor_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "audition_entries_audition_id_round_entry_number_index" ON "audition_entries" USING btree ("audition_id","round","entry_number");--> statement-breakpoint
+CREATE INDEX "auditions_opens_at_id_index" ON "auditions" USING btree ("opens_at","id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "call_slot_alerts_fan_id_index" ON "call_slot_alerts" USING btree ("fan_id");--> statement-breakpoint
@@ -660,6 +783,14 @@ CREATE INDEX "group_messages_reply_to_id_index" ON "group_messages" USING btree 
 CREATE INDEX "greeting_orders_star_id_status_due_at_id_index" ON "greeting_orders" USING btree ("star_id","status","due_at","id");--> statement-breakpoint
 CREATE INDEX "greeting_orders_star_id_closed_at_id_index" ON "greeting_orders" USING btree ("star_id","closed_at","id");--> statement-breakpoint
 CREATE INDEX "greeting_orders_fan_id_created_at_id_index" ON "greeting_orders" USING btree ("fan_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "group_activities_end_at_id_index" ON "group_activities" USING btree ("end_at","id");--> statement-breakpoint
+CREATE INDEX "group_activities_group_a_id_end_at_index" ON "group_activities" USING btree ("group_a_id","end_at");--> statement-breakpoint
+CREATE INDEX "group_activities_group_b_id_end_at_index" ON "group_activities" USING btree ("group_b_id","end_at");--> statement-breakpoint
+CREATE INDEX "group_entries_activity_id_like_count_id_index" ON "group_entries" USING btree ("activity_id","like_count","id");--> statement-breakpoint
+CREATE INDEX "group_entries_activity_id_created_at_id_index" ON "group_entries" USING btree ("activity_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "group_entries_author_id_created_at_index" ON "group_entries" USING btree ("author_id","created_at");--> statement-breakpoint
+CREATE INDEX "group_entry_likes_entry_id_index" ON "group_entry_likes" USING btree ("entry_id");--> statement-breakpoint
+CREATE INDEX "group_votes_user_id_index" ON "group_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credits_user_id_index" ON "credits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "earnings_star_id_created_at_id_index" ON "earnings" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_ref_id_index" ON "entitlements" USING btree ("user_id","ref_id");--> statement-breakpoint

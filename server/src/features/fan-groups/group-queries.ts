@@ -72,7 +72,7 @@ function toGroup(viewer: Viewer, row: Awaited<ReturnType<typeof selectGroups>>[n
     ...row,
     ...row.group,
     isRaidModeOn: row.group.raidModeStartedAt !== null,
-    role: getGroupRole(viewer, row.group.id, row.joinedAt),
+    role: getGroupRole(viewer, row.group.id, row.joinedAt !== null),
     isHeldByRaidMode: isHeldByRaidMode(row),
   };
 }

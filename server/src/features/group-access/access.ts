@@ -37,10 +37,10 @@ export function buildGroupContentFilter(
   ))`;
 }
 
-export function getGroupRole(viewer: Viewer, groupId: string, joinedAt: Date | null): GroupRole {
+export function getGroupRole(viewer: Viewer, groupId: string, isMember: boolean): GroupRole {
   if (viewer.id === groupId) return 'star';
   if (viewer.role === 'staff') return 'staff';
-  return joinedAt ? 'member' : 'visitor';
+  return isMember ? 'member' : 'visitor';
 }
 
 export const isGroupModerator = (role: GroupRole) => role === 'star' || role === 'staff';
@@ -66,7 +66,7 @@ export async function findGroupAccess(
     .leftJoin(groupMembers, buildMemberFilter(groupId, viewer.id))
     .leftJoin(groupMutes, and(buildActiveMuteFilter(groupId), eq(groupMutes.userId, viewer.id)))
     .where(and(eq(fanGroups.id, groupId), buildOpenGroupFilter(viewer, fanGroups.id)));
-  return row && { ...row, role: getGroupRole(viewer, groupId, row.joinedAt) };
+  return row && { ...row, role: getGroupRole(viewer, groupId, row.joinedAt !== null) };
 }
 
 export async function requireGroupAccess(
