@@ -321,6 +321,30 @@ CREATE TABLE "group_votes" (
 	CONSTRAINT "group_votes_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "certificates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seat_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "certificates_seatId_unique" UNIQUE("seat_id"),
+	CONSTRAINT "certificates_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "learning_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"objectives" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"visibility" text NOT NULL,
+	"is_answered" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credits" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -455,6 +479,20 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "meetup_venues" (
+	"meetup_id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"seat_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"checked_in_at" timestamp (3) with time zone,
+	CONSTRAINT "tickets_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -481,6 +519,15 @@ CREATE TABLE "paid_posts" (
 	"submitted_at" timestamp (3) with time zone,
 	"rejection_reason" text,
 	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"reference" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_amount_positive" CHECK ("payouts"."amount_cents" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "qa_bundles" (
@@ -608,6 +655,38 @@ CREATE TABLE "schedule_entries" (
 	"end_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "hosted_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"mode" text NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"cover_media_id" uuid,
+	"visibility" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"taken_count" integer DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"cancellation_cause" text,
+	"started_at" timestamp (3) with time zone,
+	CONSTRAINT "hosted_event_capacity" CHECK ("hosted_events"."taken_count" between 0 and "hosted_events"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purchase_id" uuid NOT NULL,
+	"publish_requested_at" timestamp (3) with time zone,
+	"attended_seconds" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "seats_purchaseId_unique" UNIQUE("purchase_id"),
+	CONSTRAINT "seats_userId_eventId_unique" UNIQUE("user_id","event_id")
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"fan_id" uuid NOT NULL,
 	"star_id" uuid NOT NULL,
@@ -712,6 +791,10 @@ ALTER TABLE "group_entry_likes" ADD CONSTRAINT "group_entry_likes_entry_id_group
 ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_activity_id_group_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."group_activities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_votes" ADD CONSTRAINT "group_votes_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learning_sessions" ADD CONSTRAINT "learning_sessions_id_hosted_events_id_fk" FOREIGN KEY ("id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_questions" ADD CONSTRAINT "session_questions_session_id_hosted_events_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_questions" ADD CONSTRAINT "session_questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credits" ADD CONSTRAINT "credits_source_purchase_id_purchases_id_fk" FOREIGN KEY ("source_purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "earnings" ADD CONSTRAINT "earnings_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -727,9 +810,12 @@ ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_evidence_media_id_media_id_f
 ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_requested_by_users_id_fk" FOREIGN KEY ("photo_requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_media_id_media_id_fk" FOREIGN KEY ("photo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meetup_venues" ADD CONSTRAINT "meetup_venues_meetup_id_hosted_events_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_posts" ADD CONSTRAINT "paid_posts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_bundles" ADD CONSTRAINT "qa_bundles_thread_id_qa_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."qa_threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_bundles" ADD CONSTRAINT "qa_bundles_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_messages" ADD CONSTRAINT "qa_messages_thread_id_qa_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."qa_threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -749,6 +835,10 @@ ALTER TABLE "decisions" ADD CONSTRAINT "decisions_case_id_cases_id_fk" FOREIGN K
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decisions" ADD CONSTRAINT "decisions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_entries" ADD CONSTRAINT "schedule_entries_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hosted_events" ADD CONSTRAINT "hosted_events_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_event_id_hosted_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "star_profiles" ADD CONSTRAINT "star_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -791,6 +881,8 @@ CREATE INDEX "group_entries_activity_id_created_at_id_index" ON "group_entries" 
 CREATE INDEX "group_entries_author_id_created_at_index" ON "group_entries" USING btree ("author_id","created_at");--> statement-breakpoint
 CREATE INDEX "group_entry_likes_entry_id_index" ON "group_entry_likes" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "group_votes_user_id_index" ON "group_votes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_questions_session_id_created_at_id_index" ON "session_questions" USING btree ("session_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "session_questions_author_id_index" ON "session_questions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "credits_user_id_index" ON "credits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "earnings_star_id_created_at_id_index" ON "earnings" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_ref_id_index" ON "entitlements" USING btree ("user_id","ref_id");--> statement-breakpoint
@@ -809,6 +901,7 @@ CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree (
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint
 CREATE INDEX "paid_posts_star_id_published_at_id_visibility_index" ON "paid_posts" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "paid_posts_submitted_at_id_index" ON "paid_posts" USING btree ("submitted_at","id") WHERE "paid_posts"."submitted_at" is not null;--> statement-breakpoint
+CREATE INDEX "payouts_star_id_created_at_id_index" ON "payouts" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "qa_bundles_thread_id_index" ON "qa_bundles" USING btree ("thread_id");--> statement-breakpoint
 CREATE INDEX "qa_messages_thread_id_created_at_id_index" ON "qa_messages" USING btree ("thread_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "qa_messages_waiting_index" ON "qa_messages" USING btree ("thread_id","created_at") WHERE "qa_messages"."question_status" = 'waiting';--> statement-breakpoint
@@ -821,6 +914,9 @@ CREATE INDEX "rooms_starts_at_id_index" ON "rooms" USING btree ("starts_at","id"
 CREATE INDEX "banned_identifiers_user_id_index" ON "banned_identifiers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "decisions_user_id_created_at_id_index" ON "decisions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USING btree ("star_id","start_at");--> statement-breakpoint
+CREATE INDEX "hosted_events_star_id_start_at_id_index" ON "hosted_events" USING btree ("star_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "hosted_events_upcoming_index" ON "hosted_events" USING btree ("start_at","id") WHERE "hosted_events"."status" in ('scheduled', 'live');--> statement-breakpoint
+CREATE INDEX "seats_event_id_created_at_id_index" ON "seats" USING btree ("event_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "follows_star_id_created_at_index" ON "follows" USING btree ("star_id","created_at");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_follower_count_user_id_index" ON "star_profiles" USING btree ("status","follower_count","user_id");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_applied_at_index" ON "star_profiles" USING btree ("status","applied_at");--> statement-breakpoint
