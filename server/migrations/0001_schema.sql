@@ -15,6 +15,13 @@ CREATE TABLE "activity_likes" (
 	CONSTRAINT "activity_likes_user_id_activity_id_pk" PRIMARY KEY("user_id","activity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address" jsonb NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"creator_id" uuid NOT NULL,
@@ -28,6 +35,51 @@ CREATE TABLE "ads" (
 	"tap_count" bigint DEFAULT 0 NOT NULL,
 	"visibility" text NOT NULL,
 	CONSTRAINT "ad_times_ordered" CHECK ("ads"."start_at" < "ads"."end_at")
+);
+--> statement-breakpoint
+CREATE TABLE "auction_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"bidder_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "auction_offers_auctionId_bidderId_unique" UNIQUE("auction_id","bidder_id")
+);
+--> statement-breakpoint
+CREATE TABLE "auctions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"start_price_cents" integer NOT NULL,
+	"min_step_cents" integer NOT NULL,
+	"duration_hours" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"paused_at" timestamp (3) with time zone,
+	"extension_count" integer DEFAULT 0 NOT NULL,
+	"bid_count" integer DEFAULT 0 NOT NULL,
+	"current_bid_cents" integer,
+	"highest_bidder_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "bidders" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"policy_accepted_at" timestamp (3) with time zone NOT NULL,
+	"suspended_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "bids" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auction_id" uuid NOT NULL,
+	"bidder_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bids_auctionId_amountCents_unique" UNIQUE("auction_id","amount_cents")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -452,6 +504,21 @@ CREATE TABLE "live_calls" (
 	"connected_seconds" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "market_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visibility" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"price_cents" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"reserved_count" integer DEFAULT 0 NOT NULL,
+	"is_withdrawn" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "market_item_not_oversold" CHECK ("market_items"."reserved_count" between 0 and "market_items"."stock")
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_media_hashes" (
 	"media_id" uuid NOT NULL,
 	"hash" bit(64) NOT NULL,
@@ -687,6 +754,73 @@ CREATE TABLE "seats" (
 	CONSTRAINT "seats_userId_eventId_unique" UNIQUE("user_id","event_id")
 );
 --> statement-breakpoint
+CREATE TABLE "shipment_lines" (
+	"shipment_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"image_media_id" uuid,
+	"unit_price_cents" integer NOT NULL,
+	"quantity" integer NOT NULL,
+	CONSTRAINT "shipment_lines_shipment_id_listing_id_pk" PRIMARY KEY("shipment_id","listing_id"),
+	CONSTRAINT "shipment_line_quantity_positive" CHECK ("shipment_lines"."quantity" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"product_kind" text NOT NULL,
+	"status" text DEFAULT 'unpaid' NOT NULL,
+	"purchase_id" uuid,
+	"address" jsonb,
+	"delivery_fee_cents" integer NOT NULL,
+	"carrier" text,
+	"tracking_number" text,
+	"cancellation_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"shipped_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "souvenir_events" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "souvenir_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"souvenir_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"media_id" uuid,
+	"staff_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "souvenir_settings" (
+	"star_id" uuid PRIMARY KEY NOT NULL,
+	"signing_fee_cents" integer NOT NULL,
+	"is_accepting" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "souvenirs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "souvenirs_reference_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 2001 CACHE 1),
+	"fan_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visibility" text NOT NULL,
+	"address" jsonb,
+	"status" text DEFAULT 'unpaid' NOT NULL,
+	"is_rejected" boolean DEFAULT false NOT NULL,
+	"signing_fee_cents" integer NOT NULL,
+	"courier_fee_cents" integer NOT NULL,
+	"purchase_id" uuid,
+	"carrier" text,
+	"tracking_number" text,
+	"signing_reported_at" timestamp (3) with time zone,
+	"status_changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"fan_id" uuid NOT NULL,
 	"star_id" uuid NOT NULL,
@@ -741,7 +875,15 @@ CREATE TABLE "users" (
 ALTER TABLE "activities" ADD CONSTRAINT "activities_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_likes" ADD CONSTRAINT "activity_likes_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ads" ADD CONSTRAINT "ads_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auction_offers" ADD CONSTRAINT "auction_offers_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auction_offers" ADD CONSTRAINT "auction_offers_bidder_id_users_id_fk" FOREIGN KEY ("bidder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auctions" ADD CONSTRAINT "auctions_highest_bidder_id_users_id_fk" FOREIGN KEY ("highest_bidder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bidders" ADD CONSTRAINT "bidders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_auction_id_auctions_id_fk" FOREIGN KEY ("auction_id") REFERENCES "public"."auctions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_bidder_id_users_id_fk" FOREIGN KEY ("bidder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audition_entries" ADD CONSTRAINT "audition_entries_audition_id_auditions_id_fk" FOREIGN KEY ("audition_id") REFERENCES "public"."auditions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audition_entries" ADD CONSTRAINT "audition_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -809,6 +951,7 @@ ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_stopped_by_users_id_fk" FORE
 ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_evidence_media_id_media_id_fk" FOREIGN KEY ("evidence_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_requested_by_users_id_fk" FOREIGN KEY ("photo_requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_calls" ADD CONSTRAINT "live_calls_photo_media_id_media_id_fk" FOREIGN KEY ("photo_media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "market_items" ADD CONSTRAINT "market_items_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meetup_venues" ADD CONSTRAINT "meetup_venues_meetup_id_hosted_events_id_fk" FOREIGN KEY ("meetup_id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -839,13 +982,28 @@ ALTER TABLE "hosted_events" ADD CONSTRAINT "hosted_events_star_id_users_id_fk" F
 ALTER TABLE "seats" ADD CONSTRAINT "seats_event_id_hosted_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."hosted_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_shipment_id_shipments_id_fk" FOREIGN KEY ("shipment_id") REFERENCES "public"."shipments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenir_events" ADD CONSTRAINT "souvenir_events_souvenir_id_souvenirs_id_fk" FOREIGN KEY ("souvenir_id") REFERENCES "public"."souvenirs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenir_events" ADD CONSTRAINT "souvenir_events_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenir_settings" ADD CONSTRAINT "souvenir_settings_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenirs" ADD CONSTRAINT "souvenirs_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenirs" ADD CONSTRAINT "souvenirs_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "souvenirs" ADD CONSTRAINT "souvenirs_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "star_profiles" ADD CONSTRAINT "star_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_terms" ADD CONSTRAINT "text_terms_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_star_id_published_at_id_visibility_index" ON "activities" USING btree ("star_id","published_at","id","visibility");--> statement-breakpoint
 CREATE INDEX "activity_likes_activity_id_index" ON "activity_likes" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "addresses_user_id_last_used_at_index" ON "addresses" USING btree ("user_id","last_used_at");--> statement-breakpoint
 CREATE INDEX "ads_end_at_id_index" ON "ads" USING btree ("end_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "auction_offers_one_buyer_index" ON "auction_offers" USING btree ("auction_id") WHERE "auction_offers"."status" in ('open', 'paid');--> statement-breakpoint
+CREATE INDEX "auctions_status_ends_at_id_index" ON "auctions" USING btree ("status","ends_at","id");--> statement-breakpoint
+CREATE INDEX "auctions_star_id_created_at_id_index" ON "auctions" USING btree ("star_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bids_bidder_id_auction_id_amount_cents_index" ON "bids" USING btree ("bidder_id","auction_id","amount_cents");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_created_at_index" ON "audit_entries" USING btree ("actor_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
@@ -893,6 +1051,9 @@ CREATE INDEX "purchases_item_id_index" ON "purchases" USING btree ("item_id");--
 CREATE INDEX "purchases_intent_id_index" ON "purchases" USING btree ("intent_id");--> statement-breakpoint
 CREATE INDEX "purchases_undelivered_seller_index" ON "purchases" USING gin ("seller_ids") WHERE "purchases"."status" = 'paid';--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_pending_index" ON "purchases" USING btree ("item_id","buyer_id") WHERE "purchases"."status" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "market_items_created_at_id_index" ON "market_items" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "market_items_price_cents_id_index" ON "market_items" USING btree ("price_cents","id");--> statement-breakpoint
+CREATE INDEX "market_items_star_id_created_at_id_index" ON "market_items" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_target_id_index" ON "media" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "media_created_at_id_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending_review';--> statement-breakpoint
@@ -917,6 +1078,14 @@ CREATE INDEX "schedule_entries_star_id_start_at_index" ON "schedule_entries" USI
 CREATE INDEX "hosted_events_star_id_start_at_id_index" ON "hosted_events" USING btree ("star_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "hosted_events_upcoming_index" ON "hosted_events" USING btree ("start_at","id") WHERE "hosted_events"."status" in ('scheduled', 'live');--> statement-breakpoint
 CREATE INDEX "seats_event_id_created_at_id_index" ON "seats" USING btree ("event_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shipment_lines_listing_id_index" ON "shipment_lines" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "shipments_status_paid_at_id_index" ON "shipments" USING btree ("status","paid_at","id");--> statement-breakpoint
+CREATE INDEX "shipments_buyer_id_index" ON "shipments" USING btree ("buyer_id");--> statement-breakpoint
+CREATE INDEX "souvenir_events_souvenir_id_id_index" ON "souvenir_events" USING btree ("souvenir_id","id");--> statement-breakpoint
+CREATE INDEX "souvenir_settings_signing_fee_cents_star_id_index" ON "souvenir_settings" USING btree ("signing_fee_cents","star_id");--> statement-breakpoint
+CREATE INDEX "souvenirs_fan_id_status_changed_at_id_index" ON "souvenirs" USING btree ("fan_id","status_changed_at","id");--> statement-breakpoint
+CREATE INDEX "souvenirs_star_id_status_status_changed_at_id_index" ON "souvenirs" USING btree ("star_id","status","status_changed_at","id");--> statement-breakpoint
+CREATE INDEX "souvenirs_status_status_changed_at_id_index" ON "souvenirs" USING btree ("status","status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "follows_star_id_created_at_index" ON "follows" USING btree ("star_id","created_at");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_follower_count_user_id_index" ON "star_profiles" USING btree ("status","follower_count","user_id");--> statement-breakpoint
 CREATE INDEX "star_profiles_status_applied_at_index" ON "star_profiles" USING btree ("status","applied_at");--> statement-breakpoint
