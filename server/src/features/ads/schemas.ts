@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../db/pagination.js';
+import { timeInputSchema } from '../../http/validation.js';
 import { mediaAssetSchema } from '../media/schemas.js';
 import { createCheckedTextSchema } from '../text-check/schemas.js';
 import { visibilitySchema } from '../visibility/schemas.js';
@@ -36,16 +37,14 @@ const linkUrlSchema = z
   .max(2000)
   .refine((link) => !/^https:\/\/[^/]*@/.test(link), 'linkUrl must not contain user information');
 
-const timeSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value));
-
 export const adInputSchema = z
   .object({
-    advertiser: createCheckedTextSchema(40),
+    advertiser: createCheckedTextSchema(40, 1, 'label'),
     text: createCheckedTextSchema(140),
     linkUrl: linkUrlSchema,
     mediaId: z.uuid(),
-    startAt: timeSchema,
-    endAt: timeSchema,
+    startAt: timeInputSchema,
+    endAt: timeInputSchema,
   })
   .refine((input) => input.startAt < input.endAt, {
     path: ['endAt'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../db/pagination.js';
 import { ENTRY_STATUSES, JUDGING_DECISIONS } from '../../db/schema/auditions.js';
+import { timeInputSchema } from '../../http/validation.js';
 import { mediaAssetSchema } from '../media/schemas.js';
 import { createCheckedTextSchema } from '../text-check/schemas.js';
 import { fieldSchema } from '../users/field.js';
@@ -80,17 +81,15 @@ export const auditionSchema = z
   .meta({ id: 'Audition' });
 export type Audition = z.infer<typeof auditionSchema>;
 
-const timeSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value));
-
 export const auditionInputSchema = z
   .object({
     field: fieldSchema,
-    title: createCheckedTextSchema(80),
+    title: createCheckedTextSchema(80, 1, 'label'),
     brief: createCheckedTextSchema(2000),
     coverMediaId: z.uuid(),
-    opensAt: timeSchema,
+    opensAt: timeInputSchema,
     rounds: z
-      .array(z.object({ task: createCheckedTextSchema(300), closesAt: timeSchema }))
+      .array(z.object({ task: createCheckedTextSchema(300), closesAt: timeInputSchema }))
       .min(1)
       .max(MAX_ROUND_COUNT),
   })

@@ -38,7 +38,7 @@ export type GroupQuery = z.infer<typeof groupQuerySchema>;
 
 export const groupSettingsSchema = z
   .object({
-    name: createCheckedTextSchema(40, 2).optional(),
+    name: createCheckedTextSchema(40, 2, 'label').optional(),
     slowModeSeconds: z.number().int().min(0).max(MAX_SLOW_MODE_SECONDS).optional(),
     isRaidModeOn: z.boolean().optional(),
   })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../db/pagination.js';
 import { GROUP_ACTIVITY_TYPES } from '../../db/schema/group-activities.js';
+import { timeInputSchema } from '../../http/validation.js';
 import { groupRoleSchema, groupSummarySchema } from '../group-access/schemas.js';
 import { createMediaIdsSchema, mediaAssetSchema } from '../media/schemas.js';
 import { createCheckedTextSchema, holdableTextShape } from '../text-check/schemas.js';
@@ -54,19 +55,17 @@ export type ActivityQuery = z.infer<typeof activityQuerySchema>;
 
 export const activityParamsSchema = z.object({ activityId: z.uuid() });
 
-const timeSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value));
-
 export const activityInputSchema = z
   .object({
     type: typeSchema,
-    title: createCheckedTextSchema(80),
+    title: createCheckedTextSchema(80, 1, 'label'),
     description: createCheckedTextSchema(500, 0),
     groupAId: z.uuid(),
     groupBId: z.uuid(),
-    stanceA: createCheckedTextSchema(24, 0),
-    stanceB: createCheckedTextSchema(24, 0),
-    startAt: timeSchema,
-    endAt: timeSchema,
+    stanceA: createCheckedTextSchema(24, 0, 'label'),
+    stanceB: createCheckedTextSchema(24, 0, 'label'),
+    startAt: timeInputSchema,
+    endAt: timeInputSchema,
   })
   .refine((input) => input.groupAId !== input.groupBId, {
     path: ['groupBId'],
