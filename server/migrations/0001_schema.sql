@@ -641,6 +641,112 @@ CREATE TABLE "qa_threads" (
 	CONSTRAINT "qa_threads_fanId_starId_unique" UNIQUE("fan_id","star_id")
 );
 --> statement-breakpoint
+CREATE TABLE "quiz_answers" (
+	"user_id" uuid NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"choice" smallint NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	"previous_answers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "quiz_answers_user_id_quiz_id_pk" PRIMARY KEY("user_id","quiz_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"event_id" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"reply" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quiz_disputes_userId_eventId_unique" UNIQUE("user_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_events" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "quiz_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"quiz_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text,
+	"closes_at" timestamp (3) with time zone,
+	"correct_index" smallint,
+	"previous_index" smallint,
+	"source_name" text,
+	"unnotified_choices" smallint[] DEFAULT '{}' NOT NULL,
+	"notification_cursor" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_group_tallies" (
+	"quiz_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"choice" smallint NOT NULL,
+	"answer_count" integer NOT NULL,
+	CONSTRAINT "quiz_group_tallies_quiz_id_group_id_choice_pk" PRIMARY KEY("quiz_id","group_id","choice")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_preferences" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"hide_quiz_results" boolean DEFAULT false NOT NULL,
+	"reminders_enabled" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_score_buckets" (
+	"period_key" text NOT NULL,
+	"correct_count" integer NOT NULL,
+	"player_count" integer NOT NULL,
+	CONSTRAINT "quiz_score_buckets_period_key_correct_count_pk" PRIMARY KEY("period_key","correct_count")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_scores" (
+	"period_key" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"correct_count" integer NOT NULL,
+	CONSTRAINT "quiz_scores_period_key_user_id_pk" PRIMARY KEY("period_key","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_scorings" (
+	"quiz_id" uuid NOT NULL,
+	"period_key" text NOT NULL,
+	"scored_index" smallint,
+	CONSTRAINT "quiz_scorings_quiz_id_period_key_pk" PRIMARY KEY("quiz_id","period_key")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_star_answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"star_id" uuid NOT NULL,
+	"choice" smallint NOT NULL,
+	"comment" text NOT NULL,
+	"visibility" text NOT NULL,
+	"answered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quiz_star_answers_quizId_unique" UNIQUE("quiz_id")
+);
+--> statement-breakpoint
+CREATE TABLE "quizzes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"state" text NOT NULL,
+	"field" text NOT NULL,
+	"question" text NOT NULL,
+	"options" text[] NOT NULL,
+	"resolution_criteria" text NOT NULL,
+	"featured_star_id" uuid,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"cover_media_id" uuid,
+	"opens_at" timestamp (3) with time zone NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"is_closed_retroactively" boolean DEFAULT false NOT NULL,
+	"answer_count" integer DEFAULT 0 NOT NULL,
+	"answer_distribution" integer[],
+	"correct_index" smallint,
+	"result_summary" text,
+	"source_name" text,
+	"source_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quiz_option_count" CHECK (cardinality("quizzes"."options") between 2 and 6),
+	CONSTRAINT "quiz_result_matches_state" CHECK (("quizzes"."state" = 'settled') = ("quizzes"."correct_index" is not null)),
+	CONSTRAINT "quiz_result_is_option" CHECK ("quizzes"."correct_index" between 0 and cardinality("quizzes"."options") - 1)
+);
+--> statement-breakpoint
 CREATE TABLE "presence_intervals" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -967,6 +1073,19 @@ ALTER TABLE "qa_messages" ADD CONSTRAINT "qa_messages_sender_id_users_id_fk" FOR
 ALTER TABLE "qa_offers" ADD CONSTRAINT "qa_offers_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_threads" ADD CONSTRAINT "qa_threads_fan_id_users_id_fk" FOREIGN KEY ("fan_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_threads" ADD CONSTRAINT "qa_threads_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_answers" ADD CONSTRAINT "quiz_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_answers" ADD CONSTRAINT "quiz_answers_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_disputes" ADD CONSTRAINT "quiz_disputes_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_disputes" ADD CONSTRAINT "quiz_disputes_event_id_quiz_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."quiz_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_disputes" ADD CONSTRAINT "quiz_disputes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_events" ADD CONSTRAINT "quiz_events_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_group_tallies" ADD CONSTRAINT "quiz_group_tallies_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_group_tallies" ADD CONSTRAINT "quiz_group_tallies_group_id_fan_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."fan_groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_preferences" ADD CONSTRAINT "quiz_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_scorings" ADD CONSTRAINT "quiz_scorings_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_star_answers" ADD CONSTRAINT "quiz_star_answers_quiz_id_quizzes_id_fk" FOREIGN KEY ("quiz_id") REFERENCES "public"."quizzes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_star_answers" ADD CONSTRAINT "quiz_star_answers_star_id_users_id_fk" FOREIGN KEY ("star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_featured_star_id_users_id_fk" FOREIGN KEY ("featured_star_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_intervals" ADD CONSTRAINT "presence_intervals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -1068,6 +1187,14 @@ CREATE INDEX "qa_messages_thread_id_created_at_id_index" ON "qa_messages" USING 
 CREATE INDEX "qa_messages_waiting_index" ON "qa_messages" USING btree ("thread_id","created_at") WHERE "qa_messages"."question_status" = 'waiting';--> statement-breakpoint
 CREATE INDEX "qa_offers_star_id_index" ON "qa_offers" USING btree ("star_id");--> statement-breakpoint
 CREATE INDEX "qa_threads_star_id_last_message_at_id_index" ON "qa_threads" USING btree ("star_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "quiz_answers_quiz_id_choice_user_id_index" ON "quiz_answers" USING btree ("quiz_id","choice","user_id");--> statement-breakpoint
+CREATE INDEX "quiz_disputes_quiz_id_status_created_at_id_index" ON "quiz_disputes" USING btree ("quiz_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "quiz_events_quiz_id_id_index" ON "quiz_events" USING btree ("quiz_id","id");--> statement-breakpoint
+CREATE INDEX "quiz_scores_period_key_correct_count_user_id_index" ON "quiz_scores" USING btree ("period_key","correct_count","user_id");--> statement-breakpoint
+CREATE INDEX "quiz_scorings_period_key_index" ON "quiz_scorings" USING btree ("period_key");--> statement-breakpoint
+CREATE INDEX "quizzes_state_closes_at_id_index" ON "quizzes" USING btree ("state","closes_at","id");--> statement-breakpoint
+CREATE INDEX "quizzes_closes_at_id_index" ON "quizzes" USING btree ("closes_at","id");--> statement-breakpoint
+CREATE INDEX "quizzes_featured_star_id_closes_at_id_index" ON "quizzes" USING btree ("featured_star_id","closes_at","id");--> statement-breakpoint
 CREATE INDEX "presence_intervals_room_id_connected_at_index" ON "presence_intervals" USING btree ("room_id","connected_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "presence_intervals_open_index" ON "presence_intervals" USING btree ("room_id","user_id") WHERE "presence_intervals"."disconnected_at" is null;--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
