@@ -1,7 +1,6 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../../context.js';
 import { callSlots } from '../../../db/schema/calls.js';
-import { reports } from '../../../db/schema/cases.js';
 import { MINUTE_MS } from '../../../lib/time.js';
 import { deliverPurchase } from '../../ledger/earnings.js';
 import { refundPurchase, type RefundReason } from '../../ledger/refunds.js';
@@ -62,14 +61,6 @@ export async function applyReportDecision(
 async function settleReportedCall(context: AppContext, call: Call): Promise<void> {
   if (hasRefundableLoss(call)) return refundCall(context, call, 'not_delivered');
   await setSlotStatus(context, call, 'done');
-  // A person has one report per call, and one from the lobby can be decided already.
-  const decidedReports = await context.db
-    .select()
-    .from(reports)
-    .where(and(eq(reports.targetId, call.slotId), ne(reports.status, 'open')));
-  for (const { reporterId, status } of decidedReports) {
-    await applyReportDecision(context, call, { reporterId, isUpheld: status === 'upheld' });
-  }
 }
 
 const SETTLEMENTS: Record<CallOutcome, (context: AppContext, call: Call) => Promise<void>> = {
