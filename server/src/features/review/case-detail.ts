@@ -1,4 +1,4 @@
-import { eq, inArray, max } from 'drizzle-orm';
+import { count, eq, inArray, max } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import { cases } from '../../db/schema/cases.js';
@@ -21,14 +21,16 @@ import type { caseDetailSchema } from './schemas.js';
 
 async function getSignals(context: AppContext, text: string, mediaIds: string[]) {
   const [scores] = await context.db
-    .select({ nudityScore: max(media.nudityScore) })
+    .select({ nudityScore: max(media.nudityScore), flaggedImageCount: count(media.textRule) })
     .from(media)
     .where(inArray(media.id, mediaIds));
   const verdict = text === '' ? undefined : checkText(text);
   return {
     nudityScore: scores?.nudityScore ?? null,
-    abuseScore: null,
-    textResult: verdict?.result ?? null,
+    abuseScore: verdict?.score ?? null,
+    hasRuleMatch: (verdict?.spans.length ?? 0) > 0 && verdict?.result !== 'allow',
+    mentionsSelfHarm: verdict?.rule === 'self_harm',
+    hasFlaggedImageText: (scores?.flaggedImageCount ?? 0) > 0,
   };
 }
 

@@ -48,6 +48,16 @@ async function createReportedPurchase() {
   return { purchaseId, ...(await reportItem(server, postId, { targetType: 'paid_post' })) };
 }
 
+describe('a case of held text', () => {
+  it('shows the signals of the text check', async () => {
+    const { caseId } = await createHeldActivity();
+    const { queue, signals } = (await staff.api.get(`/staff/cases/${caseId}`)).body;
+    expect(queue).toBe('held');
+    expect(signals).toMatchObject({ hasRuleMatch: true, nudityScore: null });
+    expect(signals.abuseScore).toBeGreaterThan(0.5);
+  });
+});
+
 describe('a removal', () => {
   it('needs a rule', async () => {
     const { caseId } = await createReportedActivity(server);

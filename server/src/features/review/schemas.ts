@@ -103,7 +103,11 @@ const caseSignalsSchema = z
   .object({
     nudityScore: z.number().nullable(),
     abuseScore: z.number().nullable(),
-    textResult: z.enum(['allow', 'warn', 'block']).nullable(),
+    /** The text matches a rule of the text check. */
+    hasRuleMatch: z.boolean(),
+    mentionsSelfHarm: z.boolean(),
+    /** Text or a QR code in an image matched a rule. */
+    hasFlaggedImageText: z.boolean(),
   })
   .meta({ id: 'CaseSignals' });
 
