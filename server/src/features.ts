@@ -33,6 +33,7 @@ import { reportsFeature } from './features/reports/feature.js';
 import { reviewFeature } from './features/review/feature.js';
 import { roomsFeature } from './features/rooms/feature.js';
 import { sanctionsFeature } from './features/sanctions/feature.js';
+import { seatsFeature } from './features/seats/feature.js';
 import { settingsFeature } from './features/settings/feature.js';
 import { souvenirsFeature } from './features/souvenirs/feature.js';
 import { starsFeature } from './features/stars/feature.js';
@@ -75,6 +76,7 @@ export const features: Record<string, Feature> = {
   review: reviewFeature,
   rooms: roomsFeature,
   sanctions: sanctionsFeature,
+  seats: seatsFeature,
   settings: settingsFeature,
   souvenirs: souvenirsFeature,
   stars: starsFeature,

@@ -1,7 +1,10 @@
 import { eq, like } from 'drizzle-orm';
 import { z } from 'zod';
 import { rateLimits, signInCodes } from '../../src/db/schema/auth.js';
+import { users } from '../../src/db/schema/users.js';
 import { hashIdentifier } from '../../src/features/auth/identifier.js';
+import { createAuthSession } from '../../src/features/auth/sessions.js';
+import { requireFound } from '../../src/http/errors.js';
 import { definePublicRoute, type Route } from '../../src/http/route.js';
 import { createUser } from '../factories.js';
 import type { FakeProviders } from '../fakes/providers.js';
@@ -46,6 +49,18 @@ export function createAccountDevRoutes({ outbox }: FakeProviders): Route[] {
         const user = await createUser(context, body.role, { displayName: body.displayName });
         if (body.portrait) await setArtworkAvatar(context, user.id, body.portrait);
         return user;
+      },
+    }),
+    definePublicRoute({
+      method: 'post',
+      path: '/dev/sessions',
+      operationId: 'createDevSession',
+      body: z.object({ email: z.string() }),
+      response: z.object({ userId: z.string(), token: z.string() }),
+      async handler({ context, body }) {
+        const [user] = await context.db.select().from(users).where(eq(users.email, body.email));
+        const userId = requireFound(user, `User ${body.email}`).id;
+        return { userId, token: await createAuthSession(context, userId) };
       },
     }),
   ];

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Feature } from '../../feature.js';
 import { MESSAGE_RATE_LIMIT } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
-import { seatsFeature } from '../seats/feature.js';
 import { checkInTicket, getCheckInCounts } from './check-in.js';
 import {
   checkInCountsSchema,
@@ -16,9 +15,7 @@ import { getMeetup, saveMeetup } from './service.js';
 const meetupParamsSchema = z.object({ meetupId: z.uuid() });
 
 export const meetupsFeature: Feature = {
-  ...seatsFeature,
   routes: [
-    ...(seatsFeature.routes ?? []),
     defineRoute({
       method: 'get',
       path: '/meetups/:meetupId',

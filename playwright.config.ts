@@ -1,0 +1,47 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+import { API_PORT, API_URL, APP_PORT, CONTEXT_OPTIONS } from './e2e/support/environment';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome')
+    .toString()
+    .trim();
+
+export default defineConfig({
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  workers: process.env.E2E_WORKERS ?? 2,
+  reporter: 'list',
+  use: {
+    ...CONTEXT_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath,
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--autoplay-policy=no-user-gesture-required',
+        '--disable-gpu',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
+  ],
+  webServer: [
+    {
+      command: 'npx tsx dev/main.ts --reset --database-suffix e2e',
+      cwd: 'server',
+      env: { PORT: String(API_PORT) },
+      url: `${API_URL}/health`,
+      timeout: 240_000,
+    },
+    {
+      command: `serve dev/dist --single --no-clipboard --no-compression --listen ${APP_PORT}`,
+      port: APP_PORT,
+      env: { NO_UPDATE_CHECK: '1' },
+    },
+  ],
+});

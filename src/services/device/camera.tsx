@@ -1,0 +1,3 @@
+import type { CameraServices } from '../camera';
+
+export const deviceCamera: CameraServices = {};

@@ -1,0 +1,3 @@
+import type { WebRtcServices } from '../webrtc';
+
+export const deviceWebRtc: WebRtcServices = {};

@@ -1,0 +1,1 @@
+export type WebRtcServices = Record<string, never>;
