@@ -1,0 +1,1 @@
+export { PaidPostQueueScreen as default } from '@/features/posts/PaidPostQueueScreen';

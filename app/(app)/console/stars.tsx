@@ -1,0 +1,1 @@
+export { ApplicationQueueScreen as default } from '@/features/stars/ApplicationQueueScreen';

@@ -1,0 +1,1 @@
+export { PaidPostScreen as default } from '@/features/posts/PaidPostScreen';

@@ -1,0 +1,1 @@
+export { StarProfileScreen as default } from '@/screens/StarProfileScreen';

@@ -1,0 +1,1 @@
+export { StarDetailsScreen as default } from '@/features/stars/StarDetailsScreen';

@@ -1,0 +1,1 @@
+export { PaidPostEditorScreen as default } from '@/features/posts/PaidPostEditorScreen';

@@ -1,0 +1,1 @@
+export { OwnPostsScreen as default } from '@/features/posts/OwnPostsScreen';

@@ -1,0 +1,1 @@
+export { DeletionScheduledScreen as default } from '@/features/account/DeletionScheduledScreen';

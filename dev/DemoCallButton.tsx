@@ -1,0 +1,3 @@
+export function DemoCallButton(_props: { onStart: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletionScheduledScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FeedAdSlot(_props: { slotIndex: number }) {
+  return null;
+}

@@ -1,0 +1,2 @@
+export const AuditionsPane = () => null;
+export const AuditionConsoleRows = () => null;

@@ -1,0 +1,3 @@
+export const EarningsSection = () => null;
+export const TodayScheduleSection = () => null;
+export const PayoutConsoleRows = () => null;

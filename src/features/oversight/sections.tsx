@@ -1,0 +1,2 @@
+export const UploadConsoleRows = () => null;
+export const OversightConsoleRows = () => null;

@@ -1,0 +1,1 @@
+export function useContentSynchronization(): void {}

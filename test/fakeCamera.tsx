@@ -1,0 +1,3 @@
+import type { CameraServices } from '@/services/camera';
+
+export const createFakeCamera = (): CameraServices => ({});

@@ -1,0 +1,3 @@
+import type { WebRtcServices } from '@/services/webrtc';
+
+export const createFakeWebRtc = (): WebRtcServices => ({});
