@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createAuction, createBid } from '../../../dev/shop-factories.js';
+import { listNotificationTypes } from '../../../test/inbox.js';
 import { buyItem, listRefunds, requestIntent } from '../../../test/purchases.js';
 import { startTestNode, startTestServer } from '../../../test/server.js';
-import { createBuyer, fetchBody, listNotificationTypes, sendBid } from '../../../test/shop.js';
+import { createBuyer, fetchBody, sendBid } from '../../../test/shop.js';
 import { createFan, createStaff, createStar, type TestUser } from '../../../test/users.js';
 import { blocks } from '../../db/schema/blocks.js';
 import { runTransaction } from '../../db/transaction.js';

@@ -22,7 +22,7 @@ interface Listing {
 }
 
 export const listingInputShape = {
-  title: createCheckedTextSchema(60),
+  title: createCheckedTextSchema(60, 1, 'label'),
   description: createCheckedTextSchema(2000, 0),
   mediaIds: createMediaIdsSchema(1),
 };

@@ -47,7 +47,7 @@ export const shipmentQuerySchema = pageQuerySchema.extend({
 
 export const trackingInputSchema = z
   .object({
-    carrier: createCheckedTextSchema(40),
+    carrier: createCheckedTextSchema(40, 1, 'label'),
     trackingNumber: createExemptTextSchema('a code that the carrier issues', 60),
   })
   .meta({ id: 'TrackingInput' });

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createAddress, createMarketItem, SAMPLE_ADDRESS } from '../../../dev/shop-factories.js';
+import { listNotificationTypes } from '../../../test/inbox.js';
 import { listEarnings, listRefunds } from '../../../test/purchases.js';
 import { startTestServer } from '../../../test/server.js';
-import { createPaidOrder, fetchBody, listIds, listNotificationTypes } from '../../../test/shop.js';
+import { createPaidOrder, fetchBody, listIds } from '../../../test/shop.js';
 import { createFan, createStaff, createStar } from '../../../test/users.js';
 
 const server = await startTestServer();

@@ -30,7 +30,7 @@ export const termsPageSchema = createPageSchema(termsSchema).meta({ id: 'Souveni
 export const souvenirInputSchema = z
   .object({
     starId: z.uuid(),
-    title: createCheckedTextSchema(60),
+    title: createCheckedTextSchema(60, 1, 'label'),
     description: createCheckedTextSchema(1000),
     mediaIds: createMediaIdsSchema(1, 6),
     addressId: z.uuid(),
