@@ -543,7 +543,8 @@ CREATE TABLE "media" (
 	"target_id" uuid,
 	"is_withheld" boolean DEFAULT false NOT NULL,
 	"reviewed_at" timestamp (3) with time zone,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"review_priority" bigint GENERATED ALWAYS AS (((case when purpose = 'greeting' then 10 else 30 end) - floor(10 * greatest(nudity_score, case when text_rule is null then 0 else 0.6 end)))::bigint * 10000000000 + extract(epoch from created_at at time zone 'UTC')::bigint) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "meetup_venues" (
@@ -1175,7 +1176,7 @@ CREATE INDEX "market_items_price_cents_id_index" ON "market_items" USING btree (
 CREATE INDEX "market_items_star_id_created_at_id_index" ON "market_items" USING btree ("star_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_target_id_index" ON "media" USING btree ("target_id");--> statement-breakpoint
-CREATE INDEX "media_created_at_id_index" ON "media" USING btree ("created_at","id") WHERE "media"."status" = 'pending_review';--> statement-breakpoint
+CREATE INDEX "media_review_priority_id_index" ON "media" USING btree ("review_priority","id") WHERE "media"."status" = 'pending_review';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_deliver_at_id_index" ON "notifications" USING btree ("user_id","deliver_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_reminder_key_index" ON "notifications" USING btree ("reminder_key") WHERE "notifications"."reminder_key" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id") WHERE "notifications"."target_id" is not null;--> statement-breakpoint

@@ -11,7 +11,7 @@ import type { ClassifierWeights } from '../src/features/text-check/classifier/mo
 import { prepareText } from '../src/features/text-check/prepare-text.js';
 import type { Example } from './examples.js';
 
-const REGULARIZATION_COST = 4;
+const REGULARIZATION_COST = 1.25;
 const MAX_INT8 = 127;
 const WRITE_BATCH_SIZE = 5000;
 
@@ -41,7 +41,7 @@ function parseModel(modelText: string): ClassifierWeights {
   return { bias, weightScale, weights };
 }
 
-/** L2-regularized logistic regression. The primal solver is deterministic. */
+/** L2-regularized logistic regression. LIBLINEAR's solver 7 uses a fixed random sequence. */
 export function fitModel(encodedExamples: string[]): ClassifierWeights {
   const directory = mkdtempSync(path.join(tmpdir(), 'footlight-train-'));
   const [dataPath, modelPath] = [path.join(directory, 'data'), path.join(directory, 'model')];
@@ -52,11 +52,10 @@ export function fitModel(encodedExamples: string[]): ClassifierWeights {
     execFileSync('liblinear-train', [
       '-q',
       '-s',
-      '0',
+      '7',
       '-B',
       '1',
-      '-e',
-      '0.001',
+
       '-c',
       String(REGULARIZATION_COST),
       dataPath,

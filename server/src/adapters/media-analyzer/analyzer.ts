@@ -17,6 +17,10 @@ export function createMediaAnalyzer(): MediaAnalyzer {
   return {
     analyzeImage: async (imagePath) =>
       await pool.exec<MediaAnalyzer['analyzeImage']>('analyzeImage', [imagePath]),
+    hashImage: async (imagePath) =>
+      await pool.exec<MediaAnalyzer['hashImage']>('hashImage', [imagePath]),
+    readImageText: async (imagePath) =>
+      await pool.exec<MediaAnalyzer['readImageText']>('readImageText', [imagePath]),
     convertHeic: async (inputPath, outputPath) =>
       await pool.exec<MediaAnalyzer['convertHeic']>('convertHeic', [inputPath, outputPath]),
     async close() {

@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
+import { readImageText } from './image-text.js';
 import { scoreNudity } from './nudity.js';
+import { hashImage } from './perceptual-hash.js';
 import type { ImageAnalysis } from './types.js';
 
 async function analyzeImage(imagePath: string): Promise<ImageAnalysis> {
@@ -16,4 +18,4 @@ async function convertHeic(inputPath: string, outputPath: string): Promise<void>
     .toFile(outputPath);
 }
 
-workerpool.worker({ analyzeImage, convertHeic });
+workerpool.worker({ analyzeImage, hashImage, readImageText, convertHeic });

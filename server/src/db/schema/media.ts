@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   bit,
   boolean,
   index,
@@ -44,12 +45,21 @@ export const media = pgTable(
     isWithheld: boolean().notNull().default(false),
     reviewedAt: createTimeColumn(),
     createdAt: createNowColumn(),
+    /**
+     * The upload queue's ascending sort key: greetings, which have a deadline, then the highest
+     * score in steps of 10%, where a text match counts as 60%, then the oldest.
+     */
+    reviewPriority: bigint({ mode: 'number' })
+      .notNull()
+      .generatedAlwaysAs(
+        sql`((case when purpose = 'greeting' then 10 else 30 end) - floor(10 * greatest(nudity_score, case when text_rule is null then 0 else 0.6 end)))::bigint * 10000000000 + extract(epoch from created_at at time zone 'UTC')::bigint`,
+      ),
   },
   (table) => [
     index().on(table.ownerId),
     index().on(table.targetId),
     index()
-      .on(table.createdAt, table.id)
+      .on(table.reviewPriority, table.id)
       .where(sql`${table.status} = 'pending_review'`),
   ],
 );

@@ -22,17 +22,16 @@ export async function removeMediaFromBlocklist(
   await context.db.delete(blockedMediaHashes).where(inArray(blockedMediaHashes.mediaId, mediaIds));
 }
 
-/** Whether any of `hashes` is near a hash of removed media. */
-export async function hasBlocklistMatch(context: AppContext, hashes: string[]): Promise<boolean> {
-  const rows = await context.db
-    .select({ mediaId: blockedMediaHashes.mediaId })
-    .from(blockedMediaHashes)
-    .where(
-      sql`exists (
-        select from unnest(${sql.param(hashes)}::bit(64)[]) candidate
-        where bit_count(candidate # ${blockedMediaHashes.hash}) <= ${MAX_HASH_DISTANCE}
-      )`,
-    )
-    .limit(1);
-  return rows.length > 0;
+/** How many of `hashes` are near a hash of removed media. */
+export async function countBlocklistMatches(
+  context: AppContext,
+  hashes: string[],
+): Promise<number> {
+  return context.db.$count(
+    sql`unnest(${sql.param(hashes)}::bit(64)[]) candidate`,
+    sql`exists (
+      select from ${blockedMediaHashes}
+      where bit_count(candidate # ${blockedMediaHashes.hash}) <= ${MAX_HASH_DISTANCE}
+    )`,
+  );
 }

@@ -7,13 +7,13 @@ import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
 import { AppError } from '../../http/errors.js';
 import { enqueueJob } from '../../jobs/job.js';
+import { recordUploadRejection } from '../cases/decisions.js';
+import { findAutomaticRejection, isMediaFlagged, measureFrames } from './check-frames.js';
 import { encodeImage, encodeVideo, SOURCE_DIRECTORY, type EncodedMedia } from './encode.js';
 import { isProgramMissing } from './ffmpeg.js';
 import { applyMediaDecisionJob } from './jobs.js';
 import { PURPOSE_POLICIES } from './purposes.js';
-
-const FLAG_SCORE = 0.3;
-const REJECT_SCORE = 0.95;
+import { findRejectionRule } from './rejections.js';
 
 type Upload = typeof media.$inferSelect;
 type MediaChanges = Partial<Upload> & Pick<Upload, 'status'>;
@@ -24,17 +24,13 @@ async function checkFrames(
   isStaffUpload: boolean,
   framePaths: string[],
 ): Promise<MediaChanges> {
-  let nudityScore = 0;
-  for (const framePath of framePaths) {
-    const analysis = await context.adapters.mediaAnalyzer.analyzeImage(framePath);
-    nudityScore = Math.max(nudityScore, analysis.nudityScore);
-  }
-  if (nudityScore >= REJECT_SCORE)
-    return { nudityScore, status: 'rejected', rejectionReason: 'nudity' };
+  const signals = await measureFrames(context, framePaths);
+  const rejectionReason = await findAutomaticRejection(context, signals);
+  if (rejectionReason) return { ...signals, status: 'rejected', rejectionReason };
   const skipsReview = isStaffUpload || PURPOSE_POLICIES[upload.purpose].review === 'if_flagged';
   return {
-    nudityScore,
-    status: skipsReview && nudityScore < FLAG_SCORE ? 'approved' : 'pending_review',
+    ...signals,
+    status: skipsReview && !isMediaFlagged(signals) ? 'approved' : 'pending_review',
   };
 }
 
@@ -78,7 +74,12 @@ export async function processMedia(
   const directory = await context.adapters.mediaStorage.createDirectory(mediaId);
   const changes = await encodeAndCheck(context, row.upload, row.role === 'staff', directory);
   await runTransaction(context, async (context) => {
-    await context.db.update(media).set(changes).where(isProcessing);
+    const [upload] = await context.db.update(media).set(changes).where(isProcessing).returning();
+    const rule = findRejectionRule(upload?.rejectionReason);
+    // Telling its owner about a frame kept as evidence would reveal the report.
+    if (upload && rule && upload.purpose !== 'call_evidence') {
+      await recordUploadRejection(context, { mediaId, ownerId: upload.ownerId, rule });
+    }
     if (changes.status !== 'pending_review')
       await enqueueJob(context, applyMediaDecisionJob, { mediaId });
   });

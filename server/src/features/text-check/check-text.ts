@@ -8,7 +8,7 @@ import {
   ENGLISH_SELF_HARM_PHRASES,
   ENGLISH_WARN_PHRASES,
 } from './rules/english.js';
-import { INSULT_PHRASES } from './rules/lexicon.js';
+import { INSULT_PHRASES } from './rules/insults.js';
 import { compilePhrases, TEXT_RULES, type RulePhrases, type TextRule } from './rules/pattern.js';
 import { hasProfanity } from './rules/profanity.js';
 import {

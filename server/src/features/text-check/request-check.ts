@@ -12,6 +12,8 @@ interface TextField {
   policy: TextPolicy;
 }
 
+const CERTAIN_SCORE = 0.9;
+
 const objectSchema = z.record(z.string(), z.unknown());
 
 function collectCheckedFields(
@@ -55,6 +57,11 @@ function describeVerdict({ field, rule, spans }: FieldVerdict, canSendAnyway: bo
   return { field, rule, spans, canSendAnyway };
 }
 
+/** Where a warning cannot be overridden, the classifier has to be nearly certain. */
+function isWarningShown({ result, rule, score }: TextVerdict, canSendAnyway: boolean): boolean {
+  return result === 'warn' && (canSendAnyway || rule !== 'classifier' || score >= CERTAIN_SCORE);
+}
+
 function assertNotMuted(user: SessionUser): void {
   if (user.mutedUntil && user.mutedUntil > new Date()) {
     throw new AppError(403, 'account_muted', `User ${user.id} is muted`, {
@@ -89,9 +96,9 @@ export async function checkRequestText(
     );
   }
 
-  const warned = verdicts.find(({ result }) => result === 'warn');
-  if (objectSchema.safeParse(body).data?.sendAnyway === true) return warned !== undefined;
   const canSendAnyway = bodySchema instanceof z.ZodObject && 'sendAnyway' in bodySchema.shape;
+  const warned = verdicts.find((verdict) => isWarningShown(verdict, canSendAnyway));
+  if (objectSchema.safeParse(body).data?.sendAnyway === true) return warned !== undefined;
   // The offer of support interrupts only where the author can go on to publish the text as it is.
   const prompted = warned ?? verdicts.find(({ rule }) => canSendAnyway && rule === 'self_harm');
   if (!prompted) return false;

@@ -4,6 +4,7 @@ import type { Feature } from '../../feature.js';
 import { defineRoute } from '../../http/route.js';
 import { handleJob } from '../../jobs/job.js';
 import { applyMediaDecisionJob } from '../media/jobs.js';
+import { STAFF_REJECTION_REASONS } from '../media/rejections.js';
 import { createMediaIdsSchema, mediaAssetSchema, mediaPurposeSchema } from '../media/schemas.js';
 import { userSummarySchema } from '../users/summary.js';
 import {
@@ -20,6 +21,9 @@ const pendingUploadSchema = z
     asset: mediaAssetSchema,
     owner: userSummarySchema,
     nudityScore: z.number().nullable(),
+    /** A `TextRule`. */
+    textRule: z.string().nullable(),
+    isFlagged: z.boolean(),
     createdAt: z.date(),
   })
   .meta({ id: 'PendingUpload' });
@@ -29,7 +33,7 @@ const uploadDecisionSchema = z
     z.object({ status: z.literal('approved') }),
     z.object({
       status: z.literal('rejected'),
-      rejectionReason: z.enum(['nudity', 'violence', 'harassment', 'scam', 'other']),
+      rejectionReason: z.enum(STAFF_REJECTION_REASONS).meta({ id: 'UploadRejectionReason' }),
     }),
   ])
   .meta({ id: 'UploadDecision' });

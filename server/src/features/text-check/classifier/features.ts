@@ -1,18 +1,16 @@
 import { CLAUSE_SEPARATOR } from '../normalize.js';
-import { WORD_CLASSES } from '../rules/lexicon.js';
+import { findWordClass, HOSTILE_CLASSES } from './word-classes.js';
 
 export const FEATURE_COUNT = 2 ** 19;
 
 const CHARACTER_GRAM_LENGTHS = [3, 4, 5];
 /** Character n-grams outnumber words by far and would otherwise dominate the vector. */
-const CHARACTER_GRAM_VALUE = 0.35;
-const CLASS_PAIR_DISTANCE = 5;
-
-const classPatterns = Object.entries(WORD_CLASSES).map(
-  ([name, source]) => [`<${name}>`, new RegExp(`^(?:${source})$`)] as const,
-);
-const findWordClass = (word: string) =>
-  classPatterns.find(([, pattern]) => pattern.test(word))?.[0];
+const CHARACTER_GRAM_VALUE = 0.5;
+const CLASS_FEATURE_VALUE = 1.5;
+const CLASS_PAIR_DISTANCE = 3;
+const NEGATION_DISTANCE = 3;
+/** Whom a text is about, in order of precedence. */
+const TARGET_CLASSES = ['addressee', 'identity', 'thirdPerson', 'speaker'];
 
 /** 32-bit FNV-1a, reduced to a feature index. */
 function hashFeature(feature: string): number {
@@ -43,15 +41,34 @@ function listWordGrams(words: string[]): string[] {
   ];
 }
 
-/** Ordered pairs of nearby classes: "you … ugly" differs from "I … ugly" and "not … ugly". */
-function listClassPairs(classes: (string | undefined)[]): string[] {
-  return classes.flatMap((first, index) =>
-    first
-      ? classes
-          .slice(index + 1, index + 1 + CLASS_PAIR_DISTANCE)
-          .flatMap((second) => (second ? `${first}~${second}` : []))
-      : [],
+/** A hostile or praising word shortly after a negation gets a class of its own. */
+function listWordClasses(words: string[]): (string | undefined)[] {
+  const classes = words.map(findWordClass);
+  return classes.map((name, index) => {
+    const isPolar = name === 'praise' || name === 'pejorative' || name === 'insult';
+    const isNegated = classes
+      .slice(Math.max(0, index - NEGATION_DISTANCE), index)
+      .includes('negation');
+    return isPolar && isNegated ? `not_${name}` : name;
+  });
+}
+
+/** The classes, and their ordered pairs: "you … ugly" differs from "I … ugly". */
+function listClassFeatures(classes: (string | undefined)[]): string[] {
+  const names = classes.filter((name) => name !== undefined);
+  const pairs = names.flatMap((first, index) =>
+    names.slice(index + 1, index + 1 + CLASS_PAIR_DISTANCE).map((second) => `${first}~${second}`),
   );
+  const target = TARGET_CLASSES.find((name) => names.includes(name));
+  const hostileCount = Math.min(2, names.filter((name) => HOSTILE_CLASSES.has(name)).length);
+  const hasPraise = names.includes('praise');
+  return [
+    ...names.map((name) => `<${name}>`),
+    ...pairs,
+    `=${target} ${hostileCount}`,
+    `=${hostileCount} ${hasPraise}`,
+    `=${target} ${hostileCount} ${hasPraise} ${names.includes('topic')}`,
+  ];
 }
 
 export function splitWords(normalizedText: string): string[] {
@@ -60,26 +77,23 @@ export function splitWords(normalizedText: string): string[] {
 
 /** A sparse vector of unit length, by feature index. */
 export function extractFeatures(originalWords: string[]): Map<number, number> {
-  const classes = originalWords.map(findWordClass);
+  const classes = listWordClasses(originalWords);
   // Identity words are replaced by their class, so that no group has a weight of its own.
   const words = originalWords.map((word, index) =>
-    classes[index] === '<identity>' ? '<identity>' : word,
+    classes[index] === 'identity' ? '<identity>' : word,
   );
-  const classWords = words.map((word, index) => classes[index] ?? word);
+  const classWords = words.map((word, index) => (classes[index] ? `<${classes[index]}>` : word));
 
   const features = new Map<number, number>();
-  for (const gram of words.flatMap((word) =>
-    word.startsWith('<') ? [] : listCharacterGrams(word),
-  )) {
-    features.set(hashFeature(gram), CHARACTER_GRAM_VALUE);
-  }
-  for (const gram of [
-    ...listWordGrams(words),
-    ...listWordGrams(classWords),
-    ...listClassPairs(classes),
-  ]) {
-    features.set(hashFeature(gram), 1);
-  }
+  const addFeatures = (names: string[], value: number) =>
+    names.forEach((name) => features.set(hashFeature(name), value));
+  addFeatures(
+    words.filter((word) => !word.startsWith('<')).flatMap(listCharacterGrams),
+    CHARACTER_GRAM_VALUE,
+  );
+  addFeatures([...listWordGrams(words), ...listWordGrams(classWords)], 1);
+  addFeatures(listClassFeatures(classes), CLASS_FEATURE_VALUE);
+
   const norm = Math.hypot(...features.values());
   for (const [index, value] of features) features.set(index, value / norm);
   return features;

@@ -1,41 +1,17 @@
-import { IDENTITY_GROUP } from './english.js';
 import { anyOf, CLAUSE_END, CLAUSE_START, notAfter, notBefore } from './pattern.js';
 
-const INSULT_NOUN =
+export const INSULT_NOUN =
   anyOf(`idiots?, morons?, imbeciles?, losers?, cretins?, dimwits?, halfwits?, nitwits?, scum, scumbags?, assholes?, arseholes?,
   bastards?, bitch(?:es)?, cunts?, twats?, wankers?, pricks?, dickheads?, dumbass(?:es)?, jackass(?:es)?, douche(?:bag)?s?, sluts?, whores?, skanks?,
   hoes?, thots?, tossers?, bellends?, knobheads?, shitheads?, dipshits?, fuckers?, motherfuckers?, fuckwits?, lowlifes?, degenerates?, incels?, perverts?, pedos?, fatso, fatty`);
-const PEJORATIVE_NOUN =
+export const PEJORATIVE_NOUN =
   anyOf(`trash, garbage, rubbish, joke, clowns?, fools?, freaks?, creeps?, weirdos?, frauds?, liars?, cowards?, failures?, disgrace,
   embarrassment, disappointment, waste, mistake, pigs?, cows?, rats?, snakes?, whales?, donkeys?, apes?, monkeys?, parasites?, vermin, cockroach(?:es)?,
   leech(?:es)?, hags?, hacks?, brats?, jerks?, muppets?, dick, shit, crap, filth, vomit, burden, psychos?, flop, wannabe, sellout, disease, plague, savages, terrorists`);
-const PEJORATIVE_ADJECTIVE =
+export const PEJORATIVE_ADJECTIVE =
   anyOf(`stupid(?:est)?, dumb(?:est)?, ugly, ugliest, fat, useless, worthless, pathetic, talentless, brainless, braindead, clueless, hopeless,
   disgusting, hideous, repulsive, revolting, gross, vile, annoying, irrelevant, insufferable, unbearable, obnoxious, ignorant, delusional, incompetent, idiotic,
   moronic, lame, trashy, shitty, crappy, awful, terrible, horrible, worst, cringey?, embarrassing, fake, desperate, lazy, boring, unlovable, spineless, inferior, subhuman, overrated`);
-
-/**
- * Word classes that the classifier sees beside the words, so that what it learns of one insult
- * carries over to the others. The first matching class applies.
- */
-export const WORD_CLASSES = {
-  identity: IDENTITY_GROUP,
-  addressee: anyOf('you, your, yours, yourself, yall'),
-  speaker: anyOf('i, me, my, myself'),
-  thirdPerson: anyOf('he, she, him, her, his, they, them, their'),
-  insult: INSULT_NOUN,
-  pejorative: `${PEJORATIVE_NOUN}|${PEJORATIVE_ADJECTIVE}|sucks?|stinks?`,
-  sexual: anyOf(
-    'sex, sexy, naked, nudes?, boobs?, tits?, pussy, cock, penis, vagina, porn, anal, horny, panties, underwear, bra, undress, cum, dildo, orgasm',
-  ),
-  violent: anyOf(
-    'kill(?:ed)?, die, dies, dead, stab(?:bed|s)?, shoot, punch(?:ed)?, strangle, hurt, suffer, bleed, choke, rot, burn, drown, grave, funeral, knife, gun',
-  ),
-  negation: anyOf('not, never, dont, isnt, arent, doesnt, didnt, aint, cant, wont'),
-  praise:
-    anyOf(`love[ds]?, amazing, awesome, great, good, best, beautiful, brilliant, incredible, talented, legend, genius, perfect, proud, gorgeous,
-    wonderful, fantastic, stunning, lovely, thanks?, congrats, favou?rite, masterpiece, banger, iconic, queen, king, goat, adorable, inspiring`),
-};
 
 const MODIFIERS = `(?:${anyOf('an?, the, such, so, just, really, fucking, absolute, complete, total, little, big, all, nothing but, still, very, too, honestly, literally')}\\s){0,3}`;
 const NOT_DENIED = notAfter('think, if, say, says, said, mean, feel like');
