@@ -11,16 +11,23 @@ const MIN_CACHED_PLAYER_COUNT = 5000;
 
 export type Histogram = { correctCount: number; playerCount: number }[];
 
+/** One JSON value is several times cheaper to transfer and decode than hundreds of rows. */
 const getStoredHistogramQuery = definePreparedQuery((db) =>
   db
     .select({
-      correctCount: quizScoreBuckets.correctCount,
-      playerCount: quizScoreBuckets.playerCount,
+      buckets: sql<
+        [number, number][] | null
+      >`to_json(array_agg(array[correct_count, player_count]))`,
     })
     .from(quizScoreBuckets)
     .where(eq(quizScoreBuckets.periodKey, sql.placeholder('periodKey')))
     .prepare('list_quiz_score_buckets'),
 );
+
+async function loadStoredHistogram({ db }: AppContext, periodKey: string): Promise<Histogram> {
+  const [row] = await getStoredHistogramQuery(db).execute({ periodKey });
+  return (row?.buckets ?? []).map(([correctCount, playerCount]) => ({ correctCount, playerCount }));
+}
 
 export function countPlayers(histogram: Histogram, minCorrectCount = 0): number {
   return histogram
@@ -47,9 +54,7 @@ const countedHistograms = new LRUCache<string, Histogram, { context: AppContext;
 
 export async function loadHistogram(context: AppContext, board: Board): Promise<Histogram> {
   const storedHistogram =
-    board.scope === 'quiz'
-      ? []
-      : await getStoredHistogramQuery(context.db).execute({ periodKey: board.periodKey });
+    board.scope === 'quiz' ? [] : await loadStoredHistogram(context, board.periodKey);
   if (board.scope === 'everyone') return storedHistogram;
 
   // With the period's histogram in the key, a change of any score bypasses the cached entry.
