@@ -2,6 +2,7 @@ import { and, asc, count, eq, lt, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { buildKeyset, buildPage, type PageQuery } from '../../db/pagination.js';
 import { callSlots } from '../../db/schema/calls.js';
+import { starProfiles } from '../../db/schema/stars.js';
 import { users } from '../../db/schema/users.js';
 import { addMilliseconds, DAY_MS } from '../../lib/time.js';
 import { getSellingStar } from '../users/selling-star.js';
@@ -46,11 +47,13 @@ export async function listCallHosts(context: AppContext, viewerId: string, query
     .select({
       id: callSlots.starId,
       star: selectUserSummary(callSlots.starId),
+      occupation: starProfiles.occupation,
       nextStartAt,
       minPriceCents: sql<number>`min(${callSlots.priceCents})`,
       slotCount: count(),
     })
     .from(callSlots)
+    .innerJoin(starProfiles, eq(starProfiles.userId, callSlots.starId))
     .innerJoin(users, and(eq(users.id, callSlots.starId), eq(users.accountStatus, 'active')))
     .where(
       and(
@@ -59,7 +62,7 @@ export async function listCallHosts(context: AppContext, viewerId: string, query
         buildAuthorFilter(viewerId, callSlots.starId),
       ),
     )
-    .groupBy(callSlots.starId)
+    .groupBy(callSlots.starId, starProfiles.userId)
     .having(keyset.filter)
     .orderBy(...keyset.order)
     .limit(keyset.limit);

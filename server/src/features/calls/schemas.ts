@@ -36,6 +36,7 @@ export const callHostPageSchema = createPageSchema(
     .object({
       id: z.string(),
       star: userSummarySchema,
+      occupation: z.string(),
       nextStartAt: z.date(),
       minPriceCents: z.number(),
       slotCount: z.number(),
