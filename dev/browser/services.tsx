@@ -29,10 +29,10 @@ function watchConnectivity(listener: (isOnline: boolean) => void) {
 export function createBrowserServices(): Omit<Services, 'billing' | 'cardPayments'> {
   // `BottomSheetTextInput` calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  // A phone draws no focus outline around an input and no scroll bar.
+  // A phone draws no focus outline or scroll bar, and stacks every view in source order.
   const style = document.head.appendChild(document.createElement('style'));
   style.textContent =
-    'input, textarea { outline: none } * { scrollbar-width: none } button { text-align: inherit }';
+    'input, textarea { outline: none } * { scrollbar-width: none } button { text-align: inherit } svg, input, textarea { position: relative }';
 
   return {
     apiBaseUrl: `http://${location.hostname}:${localStorage.getItem(API_PORT_KEY) ?? 4000}`,

@@ -50,7 +50,7 @@ export const paidPostRevisionPageSchema = createPageSchema(paidPostRevisionSchem
 /** Staff read every submission, so text that is sent despite a warning needs no separate case. */
 export const paidPostInputSchema = z
   .object({
-    title: createCheckedTextSchema(60),
+    title: createCheckedTextSchema(60, 1, 'label'),
     caption: createCheckedTextSchema(2000, 0),
     mediaIds: createMediaIdsSchema(1),
     priceCents: priceTierSchema,

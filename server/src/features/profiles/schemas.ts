@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createCheckedTextSchema } from '../text-check/schemas.js';
 
-const displayNameSchema = createCheckedTextSchema(40)
+const displayNameSchema = createCheckedTextSchema(40, 1, 'label')
   .overwrite((name) => name.normalize().replace(/\s+/g, ' '))
   .refine((name) => /[\p{L}\p{N}]/u.test(name), 'displayName needs a letter or a digit');
 

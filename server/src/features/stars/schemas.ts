@@ -31,7 +31,7 @@ export const starQuerySchema = pageQuerySchema.extend({
 export const starDetailsInputSchema = z
   .object({
     field: fieldSchema,
-    occupation: createCheckedTextSchema(30),
+    occupation: createCheckedTextSchema(30, 1, 'label'),
     bio: createCheckedTextSchema(300),
   })
   .meta({ id: 'StarDetailsInput' });
