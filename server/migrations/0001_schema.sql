@@ -770,6 +770,7 @@ CREATE TABLE "room_members" (
 	"is_connected" boolean DEFAULT false NOT NULL,
 	"is_microphone_on" boolean DEFAULT true NOT NULL,
 	"is_camera_on" boolean DEFAULT true NOT NULL,
+	"is_ready" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
 );

@@ -1,9 +1,11 @@
 import { ApiError } from './ApiError';
 import { getApiClientOptions } from './client';
-import type { RealtimeEvent } from './generated/api.schemas';
+import type { RealtimeEvent, SocketCommands } from './generated/api.schemas';
 
 const MIN_BACKOFF_MS = 250;
 const MAX_BACKOFF_MS = 8000;
+const FAST_MAX_BACKOFF_MS = 500;
+const FAST_CONNECT_TIMEOUT_MS = 2500;
 const PING_INTERVAL_MS = 5000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
@@ -26,6 +28,7 @@ export class RealtimeClient {
   private isStarted = false;
   private failureCount = 0;
   private requestCount = 0;
+  private fastReconnectCount = 0;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private pingTimer: ReturnType<typeof setInterval> | undefined;
   private readonly listeners = new Set<Listener>();
@@ -60,8 +63,22 @@ export class RealtimeClient {
     };
   }
 
-  /** The generated `SocketCommands` type gives each command's payload and result. */
-  sendCommand<Result>(name: string, payload: unknown): Promise<Result>;
+  /** Replaces a socket that may be open on a network that is gone. */
+  reconnect(): void {
+    this.closeSocket();
+    if (this.isStarted) this.connect();
+  }
+
+  /** Shortens the backoff and the connection timeout until the returned function is called. */
+  holdFastReconnect(): () => void {
+    this.fastReconnectCount += 1;
+    return () => void (this.fastReconnectCount -= 1);
+  }
+
+  sendCommand<Name extends keyof SocketCommands>(
+    name: Name,
+    payload: SocketCommands[Name]['payload'],
+  ): Promise<SocketCommands[Name]['result']>;
   sendCommand(name: string, payload: unknown): Promise<unknown> {
     if (!this.isReady) return Promise.reject(createDisconnectedError());
     const requestId = ++this.requestCount;
@@ -89,7 +106,15 @@ export class RealtimeClient {
       else this.sendFrame({ type: 'ping' });
     }, PING_INTERVAL_MS);
 
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token: getToken() }));
+    // TCP doubles the wait between its own attempts, so a new socket connects sooner after an outage.
+    if (this.fastReconnectCount > 0) {
+      this.reconnectTimer = setTimeout(() => this.reconnect(), FAST_CONNECT_TIMEOUT_MS);
+    }
+
+    socket.onopen = () => {
+      clearTimeout(this.reconnectTimer);
+      socket.send(JSON.stringify({ type: 'auth', token: getToken() }));
+    };
     socket.onmessage = ({ data }) => {
       silentIntervalCount = 0;
       // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- the server validates each event against its schema
@@ -133,7 +158,8 @@ export class RealtimeClient {
     }
     if (!this.isStarted) return;
     // The jitter spreads the reconnections of all clients after a node restarts.
-    const backoffMs = Math.min(MAX_BACKOFF_MS, MIN_BACKOFF_MS * 2 ** this.failureCount++);
+    const maxBackoffMs = this.fastReconnectCount > 0 ? FAST_MAX_BACKOFF_MS : MAX_BACKOFF_MS;
+    const backoffMs = Math.min(maxBackoffMs, MIN_BACKOFF_MS * 2 ** this.failureCount++);
     this.reconnectTimer = setTimeout(() => this.connect(), backoffMs * (0.5 + Math.random() / 2));
   }
 }

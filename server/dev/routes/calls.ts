@@ -14,6 +14,8 @@ import { definePublicRoute, type Route } from '../../src/http/route.js';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '../../src/lib/time.js';
 import { createBookedSlot, createOpenSlot } from '../call-factories.js';
 
+const DEMO_STAR_EMAIL = 'star@footlight.test';
+
 async function findUserId(context: AppContext, email: string): Promise<string> {
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
   return requireFound(user, `User ${email}`).id;
@@ -46,11 +48,27 @@ async function clearSchedule(context: AppContext, starId: string, from: Date, to
 
 export const callsDevRoutes: Route[] = [
   definePublicRoute({
+    method: 'get',
+    path: '/dev/calls/next',
+    operationId: 'getDemoCall',
+    response: z.object({ id: z.string() }),
+    async handler({ context }) {
+      const starId = await findUserId(context, DEMO_STAR_EMAIL);
+      const [slot] = await context.db
+        .select()
+        .from(callSlots)
+        .where(and(eq(callSlots.starId, starId), eq(callSlots.status, 'booked')))
+        .orderBy(callSlots.startAt)
+        .limit(1);
+      return requireFound(slot, `Booked call of ${DEMO_STAR_EMAIL}`);
+    },
+  }),
+  definePublicRoute({
     method: 'post',
     path: '/dev/calls',
     operationId: 'createDemoCall',
     body: z.object({
-      starEmail: z.string().default('star@footlight.test'),
+      starEmail: z.string().default(DEMO_STAR_EMAIL),
       /** `null` leaves the slot on sale. */
       fanEmail: z.string().nullable().default('fan@footlight.test'),
       startsInSeconds: z.number().default(60),

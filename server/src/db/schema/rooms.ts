@@ -57,6 +57,8 @@ export const roomMembers = pgTable(
     isConnected: boolean().notNull().default(false),
     isMicrophoneOn: boolean().notNull().default(true),
     isCameraOn: boolean().notNull().default(true),
+    /** False while the member is still checking their devices in a call's lobby. */
+    isReady: boolean().notNull().default(true),
     createdAt: createNowColumn(),
   },
   (table) => [primaryKey({ columns: [table.roomId, table.userId] }), index().on(table.userId)],

@@ -164,7 +164,7 @@ export class MediaSession {
     this.scheduleTransition(snapshot);
     await this.reconcileDownstream(snapshot);
     await this.reconcileUpstream(member);
-    await this.reconcilePresence(snapshot);
+    await this.reconcilePresence(snapshot, member);
     this.sendState(snapshot, member);
   }
 
@@ -228,14 +228,15 @@ export class MediaSession {
   }
 
   /** A call needs media from both sides. Elsewhere, receiving is enough until one publishes. */
-  private isMediaUp(snapshot: RoomSnapshot): boolean {
+  private isMediaUp(snapshot: RoomSnapshot, member: SnapshotMember): boolean {
+    if (!member.isReady && !isRoomForwarding(snapshot.room)) return false;
     if (this.upstream?.isAnnounced) return this.upstream.isUp;
     if (snapshot.room.kind === 'call') return false;
     return this.downstream?.isUp || this.listFeedIds(snapshot).length === 0;
   }
 
-  private async reconcilePresence(snapshot: RoomSnapshot): Promise<void> {
-    const isConnected = this.isMediaUp(snapshot);
+  private async reconcilePresence(snapshot: RoomSnapshot, member: SnapshotMember): Promise<void> {
+    const isConnected = this.isMediaUp(snapshot, member);
     if (this.isConnected === isConnected) return;
     this.isConnected = isConnected;
     await recordConnection(this.options.context, this.options.key, isConnected);

@@ -40,7 +40,7 @@ export async function enterLobby(
     if (getLobbyOpensAt(call.slot) > new Date()) {
       throw new AppError(409, 'lobby_not_open', `Lobby of call ${slotId} is not open yet`);
     }
-    if (isCallOver(call) || call.stopCause) {
+    if (isCallOver(call) || call.stoppedBy === userId) {
       throw new AppError(409, 'call_over', `Call ${slotId} is over`);
     }
     await createRoom(context, { id: slotId, kind: 'call', changeJob: syncCallJob });

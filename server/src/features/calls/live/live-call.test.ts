@@ -32,6 +32,21 @@ describe('lobby', () => {
     await expect.poll(() => receiver.getArrivingKinds(sender)).toEqual(ALL_KINDS);
   });
 
+  it('does not start while a connected side is not ready', async () => {
+    const call = await createCall(server);
+    await call.connect(call.star);
+    const { socket, sessionId } = await call.connect(call.fan);
+    const devices = { sessionId, isMicrophoneOn: true, isCameraOn: true };
+    await socket.sendCommand('room_set_devices', { ...devices, isReady: false });
+    await call.waitForDisconnection(call.fan);
+    await server.advanceTime(2 * MINUTE_MS);
+    expect((await call.getState()).status).toBe('waiting');
+
+    await socket.sendCommand('room_set_devices', { ...devices, isReady: true });
+
+    await expect.poll(async () => (await call.getState()).status).toBe('running');
+  });
+
   it('tells the next fan that the star is finishing a call', async () => {
     const { star } = await startCall(server);
     const nextCall = await createCall(server, 13 * MINUTE_MS, star);

@@ -99,6 +99,17 @@ describe('a call that takes place', () => {
     expect(await getSettlement(call)).toMatchObject(expected);
   });
 
+  it('pays the star who returns after the fan hung up during a short outage', async () => {
+    const call = await startCall(server);
+    await call.starMember.disconnect();
+    await call.fan.api.post(`${call.path}/hang-up`).expect(204);
+    expect((await call.getState(call.star)).status).toBe('paused');
+
+    await call.connect(call.star);
+
+    expect(await getSettlement(call)).toMatchObject({ outcome: 'completed', ...PAID_ONCE });
+  });
+
   it('refunds a call that staff end', async () => {
     const call = await startCall(server);
     await staff.api.post(`/staff/rooms/${call.slot.id}/end`).expect(204);

@@ -23,9 +23,9 @@ const isSideConnected = ({ timelineInput }: Call, side: Side) =>
   timelineInput.intervals.some((interval) => interval.side === side && interval.to === Infinity);
 
 function getStatus(call: Call, side: Side): LiveCall['status'] {
-  // The reported person's app must stay in the room until the still frame is taken.
-  const isStopVisible = call.stopCause === 'hang_up' || call.stoppedBy === call.userIds[side];
-  if (isCallOver(call) || isStopVisible) return 'over';
+  // The other side's app carries on until the outcome is decided: a still frame needs its feed,
+  // and its return from an outage decides who lost the remaining time.
+  if (isCallOver(call) || call.stoppedBy === call.userIds[side]) return 'over';
   if (call.timeline.startedAt === undefined) return 'waiting';
   if (call.timeline.isPaused) return 'paused';
   return isSideConnected(call, 'fan') && isSideConnected(call, 'star') ? 'running' : 'interrupted';

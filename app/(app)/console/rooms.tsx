@@ -1,0 +1,1 @@
+export { LiveRoomsScreen as default } from '@/features/rooms/LiveRoomsScreen';

@@ -1,0 +1,1 @@
+export { RoomConsoleRows } from './components/RoomConsoleRows';
