@@ -1,2 +1,0 @@
-export const UploadConsoleRows = () => null;
-export const OversightConsoleRows = () => null;
