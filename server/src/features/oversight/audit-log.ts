@@ -6,7 +6,7 @@ import { auditEntries } from '../../db/schema/audit.js';
 import { users } from '../../db/schema/users.js';
 import { toSearchName } from '../users/search-name.js';
 import { selectUserSummary } from '../users/summary.js';
-import type { SearchQuery } from './schemas.js';
+import type { AuditQuery } from './schemas.js';
 
 /** An id matches the actor or the target. Otherwise each word must occur in the action or in a name. */
 function buildSearchFilter({ db }: AppContext, search: string): SQL | undefined {
@@ -29,9 +29,10 @@ function buildSearchFilter({ db }: AppContext, search: string): SQL | undefined 
   );
 }
 
-export async function listAuditEntries(context: AppContext, query: SearchQuery) {
+export async function listAuditEntries(context: AppContext, query: AuditQuery) {
   const { id, action, actorId, targetId, details, createdAt } = auditEntries;
   const keyset = buildKeyset(query, createdAt, id);
+  const isSubject = query.subject === undefined ? undefined : like(action, `${query.subject}.%`);
   const rows = await context.db
     .select({
       id,
@@ -43,7 +44,7 @@ export async function listAuditEntries(context: AppContext, query: SearchQuery) 
       targetUser: selectUserSummary(targetId),
     })
     .from(auditEntries)
-    .where(and(buildSearchFilter(context, query.search), keyset.filter))
+    .where(and(buildSearchFilter(context, query.search), isSubject, keyset.filter))
     .orderBy(...keyset.order)
     .limit(keyset.limit);
   return buildPage(rows, query, (row) => row.createdAt);

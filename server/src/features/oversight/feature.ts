@@ -5,6 +5,7 @@ import { listAuditEntries } from './audit-log.js';
 import { getDashboard } from './dashboard.js';
 import {
   auditEntryPageSchema,
+  auditQuerySchema,
   dashboardSchema,
   searchQuerySchema,
   userRecordPageSchema,
@@ -18,7 +19,7 @@ export const oversightFeature: Feature = {
       path: '/staff/audit-entries',
       operationId: 'listAuditEntries',
       access: 'staff',
-      query: searchQuerySchema,
+      query: auditQuerySchema,
       response: auditEntryPageSchema,
       handler: ({ context, query }) => listAuditEntries(context, query),
     }),

@@ -69,6 +69,11 @@ describe('the audit log', async () => {
     ]);
   });
 
+  it('is filtered by the action’s subject', async () => {
+    const { body } = await staff.api.get('/staff/audit-entries?subject=sanction').expect(200);
+    expect(body.items).toMatchObject([{ action: 'sanction.issue' }, { action: 'sanction.issue' }]);
+  });
+
   it('gives a wildcard no meaning', async () => {
     expect(await searchList('/staff/audit-entries', '%')).toEqual([]);
   });

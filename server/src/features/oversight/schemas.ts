@@ -9,6 +9,15 @@ export const searchQuerySchema = pageQuerySchema.extend({
 });
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
+export const auditQuerySchema = searchQuerySchema.extend({
+  /** The part of an action before its dot. */
+  subject: z
+    .string()
+    .regex(/^[a-z_]{1,40}$/)
+    .optional(),
+});
+export type AuditQuery = z.infer<typeof auditQuerySchema>;
+
 const auditEntrySchema = z
   .object({
     id: z.string(),

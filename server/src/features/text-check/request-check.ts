@@ -50,11 +50,11 @@ function collectCheckedFields(
   return [];
 }
 
-type FieldVerdict = TextVerdict & { field: string };
+type FieldVerdict = TextVerdict & TextField;
 
 /** Omits the score, with which a sender could search for wording that passes. */
-function describeVerdict({ field, rule, spans }: FieldVerdict, canSendAnyway: boolean) {
-  return { field, rule, spans, canSendAnyway };
+function describeVerdict({ field, text, rule, spans }: FieldVerdict, canSendAnyway: boolean) {
+  return { field, text, rule, spans, canSendAnyway };
 }
 
 /** Where a warning cannot be overridden, the classifier has to be nearly certain. */
@@ -82,9 +82,9 @@ export async function checkRequestText(
   assertNotMuted(user);
 
   const settings = await getTextCheckSettings(context);
-  const verdicts = fields.map(({ field, text, policy }) => ({
-    field,
-    ...checkText(text, policy, settings),
+  const verdicts = fields.map((field) => ({
+    ...field,
+    ...checkText(field.text, field.policy, settings),
   }));
   const blocked = verdicts.find(({ result }) => result === 'block');
   if (blocked) {

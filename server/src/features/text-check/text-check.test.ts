@@ -21,6 +21,7 @@ describe('a checked field', () => {
     expect(response.body.code).toBe('text_blocked');
     expect(response.body.details).toEqual({
       field: 'text',
+      text: 'Just kill yourself',
       rule: 'self_harm_incitement',
       spans: [{ start: 5, end: 18 }],
       canSendAnyway: false,

@@ -1,0 +1,1 @@
+export { UserLookupScreen as default } from '@/features/oversight/UserLookupScreen';

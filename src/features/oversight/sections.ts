@@ -1,0 +1,1 @@
+export { OversightConsoleRows, UploadConsoleRows } from './components/ConsoleRows';
