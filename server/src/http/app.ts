@@ -39,6 +39,7 @@ export function createApp(
   if (extraRouter) app.use(extraRouter);
   // Providers sign the exact bytes of a notification, so its body stays unparsed.
   app.use('/provider-notifications', express.text({ type: '*/*', limit: MAX_BODY_BYTES }));
+  app.use('/delete-account', express.urlencoded({ limit: MAX_BODY_BYTES }));
   app.use(express.json({ limit: MAX_BODY_BYTES }));
 
   for (const feature of Object.values(features)) {

@@ -19,6 +19,13 @@ const BOOKING_KINDS: ProductKind[] = ['call', 'session', 'meetup'];
 
 type Parties = { buyerId: string; sellerId?: string } | { buyerId?: string; sellerId: string };
 
+export function buildPartiesFilter({ buyerId, sellerId }: Parties) {
+  return and(
+    buyerId === undefined ? undefined : eq(purchases.buyerId, buyerId),
+    sellerId === undefined ? undefined : arrayContains(purchases.sellerIds, [sellerId]),
+  );
+}
+
 async function cancelPendingOrder(context: AppContext, purchaseId: string): Promise<void> {
   const [order] = await context.db
     .update(purchases)
@@ -70,7 +77,7 @@ async function cancelPaidPurchase(
  */
 export async function cancelPurchases(
   context: AppContext,
-  { buyerId, sellerId }: Parties,
+  parties: Parties,
   reason: RefundReason,
 ): Promise<void> {
   await runTransaction(context, async (context) => {
@@ -78,11 +85,7 @@ export async function cancelPurchases(
       .select()
       .from(purchases)
       .where(
-        and(
-          inArray(purchases.status, ['pending_payment', 'paid']),
-          buyerId === undefined ? undefined : eq(purchases.buyerId, buyerId),
-          sellerId === undefined ? undefined : arrayContains(purchases.sellerIds, [sellerId]),
-        ),
+        and(inArray(purchases.status, ['pending_payment', 'paid']), buildPartiesFilter(parties)),
       )
       .for('no key update');
     for (const purchase of rows) {

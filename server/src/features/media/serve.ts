@@ -1,8 +1,10 @@
 import { promisify } from 'node:util';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Response } from 'express';
 import type { AppContext } from '../../context.js';
+import { definePreparedQuery } from '../../db/client.js';
 import { media } from '../../db/schema/media.js';
+import { users } from '../../db/schema/users.js';
 import { AppError, requireFound } from '../../http/errors.js';
 import type { SessionUser } from '../users/session-user.js';
 import { isMediaReleased, isSignedQueryValid, toMediaAsset } from './assets.js';
@@ -15,6 +17,20 @@ interface FileRequest {
   expires?: number;
   signature?: string;
 }
+
+const getFileQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      purpose: media.purpose,
+      status: media.status,
+      isWithheld: media.isWithheld,
+      ownerDeletionRequestedAt: users.deletionRequestedAt,
+    })
+    .from(media)
+    .innerJoin(users, eq(users.id, media.ownerId))
+    .where(eq(media.id, sql.placeholder('mediaId')))
+    .prepare('find_media_file'),
+);
 
 export async function getOwnMedia(
   context: AppContext,
@@ -32,11 +48,13 @@ export async function sendMediaFile(
   response: Response,
 ): Promise<void> {
   const { mediaId, fileName } = request;
-  const [foundRow] = await context.db.select().from(media).where(eq(media.id, mediaId));
+  const [foundRow] = await getFileQuery(context.db).execute({ mediaId });
   const row = requireFound(foundRow, `Media ${mediaId}`);
   const isLockedPreview = row.purpose === 'paid_post' && fileName === 'blurred.webp';
   const isPublic =
-    isMediaReleased(row) && (PURPOSE_POLICIES[row.purpose].isPublic || isLockedPreview);
+    isMediaReleased(row) &&
+    row.ownerDeletionRequestedAt === null &&
+    (PURPOSE_POLICIES[row.purpose].isPublic || isLockedPreview);
   if (!isPublic && !isSignedQueryValid(context, mediaId, request)) {
     throw new AppError(
       403,

@@ -76,7 +76,7 @@ export async function notifyUsers(
     await publishNotifications(context, ids);
 }
 
-function publishRemindersChange(context: AppContext, userIds: string[]): void {
+export function publishRemindersChange(context: AppContext, userIds: string[]): void {
   for (const userId of new Set(userIds)) {
     publishEvent(context, remindersChangedEvent, {
       type: 'reminders_changed',

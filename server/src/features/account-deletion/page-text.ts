@@ -1,0 +1,48 @@
+export const PAGE_TEXT = {
+  en: {
+    title: 'Delete your data',
+    consequences: [
+      'You are signed out everywhere and your content is hidden at once.',
+      'Open bookings and unshipped orders are cancelled and refunded, except bookings that start within 24 hours. A star’s fans are refunded in full.',
+      'Parcels and souvenirs on their way are still delivered. Unused credits are lost.',
+      'After 30 days your personal data and files are erased. Until then you can sign in to the app and cancel.',
+    ],
+    identifier: 'Email, or phone number with its country code',
+    sendCode: 'Send me a code',
+    code: 'The six-digit code that we sent you',
+    confirm: 'Delete my data',
+    doneTitle: 'Account scheduled for deletion',
+    doneMessage: 'If an account uses this email or number, its data will be erased in 30 days.',
+    errors: {
+      invalid_identifier: 'Enter an email address, or a phone number with its country code.',
+      code_incorrect: 'That code isn’t right.',
+      code_expired: 'That code has expired. Reload this page to get a new one.',
+      sms_unavailable: 'Text messages aren’t available. Use your email address instead.',
+      mail_unavailable: 'We couldn’t send the email. Check the address and try again.',
+      other: 'Too many attempts. Try again later.',
+    },
+  },
+  es: {
+    title: 'Elimina tus datos',
+    consequences: [
+      'Se cierra tu sesión en todos los dispositivos y tu contenido se oculta de inmediato.',
+      'Las reservas abiertas y los pedidos sin enviar se cancelan y se reembolsan, salvo las reservas que empiezan en menos de 24 horas. Los fans de una estrella reciben el reembolso completo.',
+      'Los paquetes y recuerdos en camino se entregan igualmente. Los créditos sin usar se pierden.',
+      'A los 30 días se borran tus datos personales y tus archivos. Hasta entonces puedes entrar en la app y cancelarlo.',
+    ],
+    identifier: 'Correo, o teléfono con prefijo de país',
+    sendCode: 'Enviarme un código',
+    code: 'El código de seis cifras que te hemos enviado',
+    confirm: 'Eliminar mis datos',
+    doneTitle: 'Cuenta programada para su eliminación',
+    doneMessage: 'Si una cuenta usa este correo o teléfono, sus datos se borrarán en 30 días.',
+    errors: {
+      invalid_identifier: 'Escribe un correo o un teléfono con su prefijo de país.',
+      code_incorrect: 'El código no es correcto.',
+      code_expired: 'El código ha caducado. Recarga la página para pedir otro.',
+      sms_unavailable: 'Los SMS no están disponibles. Usa tu correo.',
+      mail_unavailable: 'No pudimos enviar el correo. Revisa la dirección e inténtalo de nuevo.',
+      other: 'Demasiados intentos. Prueba más tarde.',
+    },
+  },
+};
