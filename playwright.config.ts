@@ -11,7 +11,7 @@ const executablePath =
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: process.env.E2E_WORKERS ?? 2,
+  workers: Number(process.env.E2E_WORKERS ?? 2),
   reporter: 'list',
   use: {
     ...CONTEXT_OPTIONS,
@@ -29,6 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
+    { name: 'bench', testDir: 'e2e/janus', testMatch: '*.bench.ts' },
   ],
   webServer: [
     {

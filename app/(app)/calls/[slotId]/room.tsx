@@ -1,0 +1,1 @@
+export { LiveCallScreen as default } from '@/features/live-calls/LiveCallScreen';
