@@ -12,7 +12,7 @@ export interface ContentRecord {
   locationName?: string;
   /** How many people can see it; orders the review queue. */
   audienceCount?: number;
-  /** The neighboring messages, oldest first, for the reviewer. */
+  /** The item and its neighboring messages, oldest first, for the reviewer. */
   surroundingMessages?: { id: string; authorId: string; text: string; createdAt: Date }[];
 }
 

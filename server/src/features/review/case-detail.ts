@@ -34,22 +34,21 @@ async function getSignals(context: AppContext, text: string, mediaIds: string[])
   };
 }
 
-async function listSurroundingMessages(context: AppContext, content: ContentRecord | undefined) {
+async function listSurroundingMessages(context: AppContext, targetId: string, content: ContentRecord | undefined) {
   const messages = content?.surroundingMessages ?? [];
   const authors = await context.db
     .select({ summary: selectUserSummary(users.id) })
     .from(users)
-    .where(
-      inArray(
-        users.id,
-        messages.map((message) => message.authorId),
-      ),
-    );
+    .where(inArray(users.id, messages.map((message) => message.authorId)));
   const summaries = new Map(authors.map(({ summary }) => [summary.id, summary]));
-  return messages.map((message) => ({
-    ...message,
-    author: requireFound(summaries.get(message.authorId), `User ${message.authorId}`),
-  }));
+  const targetIndex = messages.findIndex((message) => message.id === targetId);
+  return messages
+    .map((message, index) => ({
+      ...message,
+      author: requireFound(summaries.get(message.authorId), `User ${message.authorId}`),
+      isEarlier: targetIndex === -1 || index < targetIndex,
+    }))
+    .filter((message) => message.id !== targetId);
 }
 
 async function findDecisionSummary({ db }: AppContext, row: Case) {
@@ -82,7 +81,7 @@ export async function getCaseDetail(
     currentText,
     media: await loadMediaAssets(context, mediaIds),
     visibility: content?.visibility ?? null,
-    surroundingMessages: await listSurroundingMessages(context, content),
+    surroundingMessages: await listSurroundingMessages(context, summary.targetId, content),
     signals: await getSignals(context, currentText ?? text, mediaIds),
     author: await getUserHistory(context, summary.authorId),
     appeal: appeal

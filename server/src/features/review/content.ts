@@ -8,6 +8,7 @@ import { deleteTargetNotifications } from '../notifications/service.js';
 import { publishAccountChange } from '../users/account.js';
 import type { Visibility } from '../visibility/schemas.js';
 import { contentHandlers } from './content-handlers.js';
+import { publishWithdrawal } from './events.js';
 
 export function findCaseHandler({ targetType }: Case): ContentHandler | undefined {
   return targetType === 'upload' ? undefined : contentHandlers[targetType];
@@ -38,6 +39,7 @@ async function changeVisibility(
   if (isWithheld) await deleteTargetNotifications(context, row.targetId);
   const visibility = isWithheld ? target : await getMediaVisibility(context, content.mediaIds);
   await handler.setVisibility(context, row.targetId, visibility);
+  if (isWithheld && content.visibility === 'visible') publishWithdrawal(context, row);
   return content;
 }
 

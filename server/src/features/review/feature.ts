@@ -5,6 +5,7 @@ import { handleJob } from '../../jobs/job.js';
 import { getCaseDetail } from './case-detail.js';
 import { claimCase, claimNextCase, releaseClaim } from './claims.js';
 import { decideCase, finalizeDecisionJob, undoDecision } from './decide.js';
+import { contentWithdrawnEvent } from './events.js';
 import { finalizeDecision } from './finalize.js';
 import { reviewNotifications } from './notifications.js';
 import { escalateCase } from './quarantine.js';
@@ -105,5 +106,7 @@ export const reviewFeature: Feature = {
     }),
   ],
   jobs: [handleJob(finalizeDecisionJob, finalizeDecision)],
+  channels: { moderation: () => Promise.resolve(true) },
+  events: [contentWithdrawnEvent],
   notifications: reviewNotifications,
 };

@@ -54,7 +54,7 @@ const caseSummarySchema = z
     targetId: z.string(),
     groupName: z.string().nullable(),
     severity: severitySchema,
-    category: reportCategorySchema.nullable(),
+    category: reportCategorySchema.or(z.null()),
     reportCount: z.number(),
     isAutoHidden: z.boolean(),
     isQuarantined: z.boolean(),
@@ -85,9 +85,9 @@ const caseReportSchema = z
 const caseDecisionSchema = z
   .object({
     outcome: outcomeSchema,
-    rule: decisionRuleSchema.nullable(),
+    rule: decisionRuleSchema.or(z.null()),
     note: z.string(),
-    sanction: sanctionKindSchema.nullable(),
+    sanction: sanctionKindSchema.or(z.null()),
     sanctionEndsAt: z.date().nullable(),
     /** Null for a decision of the automated check. */
     staff: userSummarySchema.nullable(),
@@ -96,7 +96,9 @@ const caseDecisionSchema = z
   .meta({ id: 'CaseDecision' });
 
 const caseMessageSchema = z
-  .object({ id: z.string(), author: userSummarySchema, text: z.string(), createdAt: z.date() })
+  .object({ id: z.string(), author: userSummarySchema, text: z.string(), createdAt: z.date(),
+/** Sent before the reported message. */
+isEarlier: z.boolean() })
   .meta({ id: 'CaseMessage' });
 
 const caseSignalsSchema = z
@@ -119,7 +121,7 @@ export const caseDetailSchema = z
     /** Set if the author has edited the item since. */
     currentText: z.string().nullable(),
     media: z.array(mediaAssetSchema),
-    visibility: visibilitySchema.nullable(),
+    visibility: visibilitySchema.or(z.null()),
     surroundingMessages: z.array(caseMessageSchema),
     signals: caseSignalsSchema,
     reports: z.array(caseReportSchema),

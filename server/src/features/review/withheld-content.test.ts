@@ -15,6 +15,7 @@ import { createActivity, createPaidPost } from '../../../test/posts.js';
 import { startTestServer } from '../../../test/server.js';
 import { connectSocket } from '../../../test/socket.js';
 import { createStaff, type TestUser } from '../../../test/users.js';
+import { MODERATION_CHANNEL } from './events.js';
 
 const server = await startTestServer();
 const staff = await createStaff(server);
@@ -89,6 +90,14 @@ describe('withheld content', () => {
 
     expect(await findPathsContaining(viewer, ids, text)).toEqual([]);
     expect((await viewer.api.get('/notifications')).body.items).toEqual([]);
+  });
+
+  it('is announced to running apps when reports hide a post', async () => {
+    const { star, socket } = await createAudience();
+    const activityId = await createActivity(server, star.id);
+    await socket.joinChannel(MODERATION_CHANNEL);
+    await reportItem(server, activityId, { reportCount: 3 });
+    expect(await socket.waitForEvent('content_withdrawn')).toMatchObject({ targetId: activityId });
   });
 
   it('reaches no list, event or notification while it is held', async () => {

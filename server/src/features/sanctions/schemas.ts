@@ -76,7 +76,7 @@ const accountDecisionSchema = z
     previewUrls: z.array(z.string()),
     rule: decisionRuleSchema,
     note: z.string(),
-    sanction: sanctionKindSchema.nullable(),
+    sanction: sanctionKindSchema.or(z.null()),
     sanctionEndsAt: z.date().nullable(),
     /** No person took part in the decision. */
     isAutomatic: z.boolean(),

@@ -1,0 +1,1 @@
+export { SanctionScreen as default } from '@/features/review/SanctionScreen';

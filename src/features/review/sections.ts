@@ -1,0 +1,1 @@
+export { ReviewConsoleRows } from './components/ReviewConsoleRows';
