@@ -60,7 +60,7 @@ const caseSummarySchema = z
     isQuarantined: z.boolean(),
     /** Blurred on the server; null for a quarantined item. */
     previewUrl: z.string().nullable(),
-    claimedBy: userSummarySchema.nullable(),
+    claimedBy: userSummarySchema.or(z.null()),
     createdAt: z.date(),
     dueAt: z.date(),
   })
@@ -90,7 +90,7 @@ const caseDecisionSchema = z
     sanction: sanctionKindSchema.or(z.null()),
     sanctionEndsAt: z.date().nullable(),
     /** Null for a decision of the automated check. */
-    staff: userSummarySchema.nullable(),
+    staff: userSummarySchema.or(z.null()),
     createdAt: z.date(),
   })
   .meta({ id: 'CaseDecision' });
@@ -129,7 +129,7 @@ export const caseDetailSchema = z
     coordinationSignals: z.array(z.enum(COORDINATION_SIGNALS)),
     author: userHistorySchema,
     appeal: z.object({ statement: z.string(), decision: caseDecisionSchema }).nullable(),
-    decision: caseDecisionSchema.nullable(),
+    decision: caseDecisionSchema.or(z.null()),
     isEligibleReviewer: z.boolean(),
   })
   .meta({ id: 'CaseDetail' });
