@@ -110,13 +110,12 @@ async function seedAnswers(
   quiz: Awaited<ReturnType<typeof seedQuiz>>,
   fanChoices: { userId: string; choice: number }[],
 ) {
-  const playerChoices = playerIds
-    .map((userId, index) => ({ userId, fraction: hashToFraction(`${quiz.question}:${index}`) }))
-    .filter(({ fraction }) => (fraction * 100) % 1 < 0.8)
-    .map(({ userId, fraction }) => ({
-      userId,
-      choice: Math.floor(fraction * quiz.options.length),
-    }));
+  const playerChoices = playerIds.flatMap((userId, index) => {
+    const drawFraction = (salt: string) => hashToFraction(`${quiz.question}:${index}:${salt}`);
+    // The mean of two draws favors the middle options, as a crowd does.
+    const fraction = (drawFraction('first') + drawFraction('second')) / 2;
+    return drawFraction('plays') < 0.8 ? [{ userId, choice: Math.floor(fraction * quiz.options.length) }] : [];
+  });
   const answeredAt = addMilliseconds(quiz.opensAt, HOUR_MS);
   await context.db
     .insert(quizAnswers)

@@ -1,0 +1,1 @@
+export { EditQuizScreen as default } from '@/features/quizzes/console/QuizEditorScreen';

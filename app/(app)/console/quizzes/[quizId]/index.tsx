@@ -1,0 +1,1 @@
+export { StaffQuizScreen as default } from '@/features/quizzes/console/StaffQuizScreen';

@@ -1,0 +1,1 @@
+export { StaffQuizzesScreen as default } from '@/features/quizzes/console/StaffQuizzesScreen';

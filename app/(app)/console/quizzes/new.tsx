@@ -1,0 +1,1 @@
+export { NewQuizScreen as default } from '@/features/quizzes/console/QuizEditorScreen';

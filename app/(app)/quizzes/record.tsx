@@ -1,0 +1,1 @@
+export { QuizRecordScreen as default } from '@/features/quizzes/QuizRecordScreen';

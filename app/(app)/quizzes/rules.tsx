@@ -1,0 +1,1 @@
+export { QuizRulesScreen as default } from '@/features/quizzes/QuizRulesScreen';

@@ -1,0 +1,1 @@
+export { StudioQuizzesScreen as default } from '@/features/quizzes/studio/StudioQuizzesScreen';
