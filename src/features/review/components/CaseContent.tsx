@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { colors, radii, tones, withAlpha } from '@/constants/theme';
-import { formatTime } from '@/lib/format';
+import { formatDateTime } from '@/lib/format';
 import { useCaseLabels } from '../hooks/useCaseLabels';
 import { CaseCard } from './CaseCard';
 
@@ -17,7 +17,7 @@ function NeighborMessage({ message }: { message: CaseMessage }) {
         <AppText
           variant="footnote"
           color="textTertiary"
-        >{`${message.author.displayName} · ${formatTime(message.createdAt)}`}</AppText>
+        >{`${message.author.displayName} · ${formatDateTime(message.createdAt)}`}</AppText>
         <AppText variant="caption" color="textSecondary">
           {message.text}
         </AppText>

@@ -31,7 +31,7 @@ function Stat({
 }
 
 function AgeStat({ time, label }: { time: string; label: string }) {
-  return <Stat value={useAgeText(time).replace(/ (\w)\w*/, '$1')} label={label} color="warning" />;
+  return <Stat value={useAgeText(time, 'compactAge')} label={label} color="warning" />;
 }
 
 export function QueueStats({ summary }: { summary: ReviewQueueSummary | undefined }) {
@@ -39,7 +39,7 @@ export function QueueStats({ summary }: { summary: ReviewQueueSummary | undefine
   const formatCount = (count?: number) =>
     count === undefined ? NO_VALUE : formatCompactNumber(count);
   return (
-    <HStack align="stretch">
+    <HStack align="stretch" style={styles.row}>
       <Stat
         value={formatCount(summary?.urgentCount)}
         label={t('severities.urgent')}
@@ -55,4 +55,7 @@ export function QueueStats({ summary }: { summary: ReviewQueueSummary | undefine
   );
 }
 
-const styles = StyleSheet.create({ stat: { flex: 1, paddingVertical: 8, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({
+  row: { marginTop: 6 },
+  stat: { flex: 1, paddingVertical: 8, paddingHorizontal: 12 },
+});
