@@ -1,0 +1,1 @@
+export { CallSummaryScreen as default } from '@/features/calls/CallSummaryScreen';

@@ -1,0 +1,1 @@
+export { CameraTestScreen as default } from '@/features/calls/CameraTestScreen';

@@ -1,0 +1,1 @@
+export { CallHostsScreen as default } from '@/features/calls/CallHostsScreen';

@@ -1,0 +1,1 @@
+export { SlotPickerScreen as default } from '@/features/calls/SlotPickerScreen';

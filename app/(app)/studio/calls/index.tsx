@@ -1,0 +1,1 @@
+export { StudioCallsScreen as default } from '@/features/calls/StudioCallsScreen';
