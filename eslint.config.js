@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const SHARED_FEATURES = ['payments', 'media', 'reports', 'rooms', 'camera'];
+const SHARED_FEATURES = ['auth', 'payments', 'media', 'reports', 'rooms', 'camera'];
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
 
 /** Each directory may import only from the groups after its own. */

@@ -11,13 +11,14 @@ import { greetingsDevRoutes } from './greetings.js';
 import { quizzesDevRoutes } from './quizzes.js';
 import { shopDevRoutes } from './shop.js';
 import { createPaymentDevRoutes } from './payments.js';
+import { postsDevRoutes } from './posts.js';
 
 /** Serves `/dev/*`, and lets the browser preview call the API from its own origin. */
 export function createDevRouter(context: AppContext, providers: FakeProviders): Router {
   const routes = [
     ...createAccountDevRoutes(providers),
     ...createPaymentDevRoutes(providers),
-    ...callsDevRoutes,
+    ...postsDevRoutes, ...callsDevRoutes,
     ...quizzesDevRoutes,
     ...fanGroupsDevRoutes,
     ...eventsDevRoutes,

@@ -44,10 +44,11 @@ export function UserName({
   children,
   ...props
 }: AppTextProps & { user: Pick<UserSummary, 'displayName' | 'isStar'> }) {
+  const { t } = useTranslation();
   return (
     <HStack gap={5} style={{ flexShrink: 1 }}>
       <AppText variant={variant} numberOfLines={1} {...props}>
-        {children ?? user.displayName}
+        {children ?? (user.displayName || t('deletedAccount'))}
       </AppText>
       {user.isStar && <VerifiedBadge size={Math.max(14, textStyles[variant].fontSize * 0.7)} />}
     </HStack>

@@ -1,18 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Image from 'lucide-react-native/icons/image';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
-import Package from 'lucide-react-native/icons/package';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trophy from 'lucide-react-native/icons/trophy';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InboxNotification, NotificationCategory } from '@/api/generated/api.schemas';
+import type { InboxNotification } from '@/api/generated/api.schemas';
 import { markNotificationsRead } from '@/api/generated/notifications';
+import { NOTIFICATION_CATEGORY_ICONS } from '@/components/notificationCategoryIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -26,16 +19,6 @@ import { useServices } from '@/services/ServicesContext';
 import { notificationKeys, useNotifications } from './hooks/useNotifications';
 import { getNotificationText } from './notificationText';
 
-const CATEGORY_ICONS: Record<NotificationCategory, LucideIcon> = {
-  content: Image,
-  bookings: CalendarClock,
-  quizzes: Trophy,
-  groups: UsersRound,
-  shop: Package,
-  auditions: MicVocal,
-  account: ShieldCheck,
-};
-
 function NotificationCard({ notification }: { notification: InboxNotification }) {
   const { t } = useTranslation('notifications');
   const { title, body } = getNotificationText(notification);
@@ -46,7 +29,7 @@ function NotificationCard({ notification }: { notification: InboxNotification })
         {notification.actor ? (
           <Avatar user={notification.actor} />
         ) : (
-          <IconTile icon={CATEGORY_ICONS[notification.category]} tone="warning" />
+          <IconTile icon={NOTIFICATION_CATEGORY_ICONS[notification.category]} tone="warning" />
         )}
         <VStack gap={2} isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
