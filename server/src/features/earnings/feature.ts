@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../../db/pagination.js';
 import type { Feature } from '../../feature.js';
 import { defineRoute } from '../../http/route.js';
-import { timeZoneSchema } from '../seats/time-zone.js';
+import { ianaTimeZoneSchema } from '../../lib/time-zone.js';
 import { writeEarningsCsv } from './csv-export.js';
 import { listTodayEntries } from './day-schedule.js';
 import { listEarningLines } from './lines.js';
@@ -36,7 +36,7 @@ const studioRoutes = [
     path: '/studio/schedule',
     operationId: 'listTodaySchedule',
     access: 'star',
-    query: z.object({ timeZone: timeZoneSchema }),
+    query: z.object({ timeZone: ianaTimeZoneSchema }),
     response: dayScheduleSchema,
     handler: ({ context, user, query }) => listTodayEntries(context, user.id, query.timeZone),
   }),

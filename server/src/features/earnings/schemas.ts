@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../db/pagination.js';
 import { SCHEDULE_ENTRY_KINDS } from '../../db/schema/schedule.js';
 import { productKindSchema } from '../ledger/schemas.js';
-import { timeZoneSchema } from '../seats/time-zone.js';
+import { ianaTimeZoneSchema } from '../../lib/time-zone.js';
 import { createExemptTextSchema } from '../text-check/schemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
@@ -14,7 +14,7 @@ export const earningsQuerySchema = z.object({
   period: z.enum(['week', 'month', 'year']).meta({ id: 'EarningsPeriod' }),
   /** How many whole periods to go back. */
   periodOffset: z.coerce.number().int().min(0).max(MAX_PERIOD_OFFSET).default(0),
-  timeZone: timeZoneSchema,
+  timeZone: ianaTimeZoneSchema,
   source: productKindSchema.optional(),
 });
 export type EarningsQuery = z.infer<typeof earningsQuerySchema>;

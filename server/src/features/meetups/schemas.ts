@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { priceTierSchema } from '../ledger/price-tiers.js';
 import { eventInputShape, hostedEventSchema } from '../seats/schemas.js';
-import { timeZoneSchema } from '../seats/time-zone.js';
+import { ianaTimeZoneSchema } from '../../lib/time-zone.js';
 import { createCheckedTextSchema, createExemptTextSchema } from '../text-check/schemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
@@ -27,7 +27,7 @@ const offlineTermsSchema = z
     venue: z.object({
       name: createCheckedTextSchema(80, 1, 'location'),
       address: createCheckedTextSchema(200, 1, 'location'),
-      timeZone: timeZoneSchema,
+      timeZone: ianaTimeZoneSchema,
     }),
     capacity: z.int().min(1).max(MAX_OFFLINE_CAPACITY),
     priceCents: z.int().min(MIN_CARD_PRICE_CENTS).max(MAX_CARD_PRICE_CENTS),

@@ -1,0 +1,1 @@
+export { CertificateListScreen as default } from '@/features/events/CertificateListScreen';

@@ -1,0 +1,1 @@
+export { StarBalancesScreen as default } from '@/features/earnings/StarBalancesScreen';

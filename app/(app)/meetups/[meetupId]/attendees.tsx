@@ -1,0 +1,1 @@
+export { MeetupAttendeesScreen as default } from '@/features/events/AttendeesScreen';

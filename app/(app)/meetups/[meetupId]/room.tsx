@@ -1,0 +1,1 @@
+export { MeetupRoomScreen as default } from '@/features/events/room/MeetupRoomScreen';

@@ -1,0 +1,1 @@
+export { MeetupListScreen as default } from '@/features/events/EventListScreen';

@@ -1,0 +1,1 @@
+export { SessionAttendeesScreen as default } from '@/features/events/AttendeesScreen';

@@ -1,0 +1,1 @@
+export { SessionRoomScreen as default } from '@/features/events/room/SessionRoomScreen';

@@ -1,0 +1,1 @@
+export { OwnMeetupsScreen as default } from '@/features/events/OwnEventsScreen';

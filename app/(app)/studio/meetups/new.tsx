@@ -1,0 +1,1 @@
+export { NewMeetupScreen as default } from '@/features/events/editor/EventEditorScreen';

@@ -1,0 +1,1 @@
+export { OwnSessionsScreen as default } from '@/features/events/OwnEventsScreen';

@@ -1,0 +1,3 @@
+export { EarningsSection } from './components/EarningsSection';
+export { PayoutConsoleRows } from './components/PayoutConsoleRows';
+export { TodayScheduleSection } from './components/TodayScheduleSection';

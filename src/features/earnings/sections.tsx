@@ -1,3 +1,0 @@
-export const EarningsSection = () => null;
-export const TodayScheduleSection = () => null;
-export const PayoutConsoleRows = () => null;
