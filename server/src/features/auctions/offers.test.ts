@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { createAuction, createBid } from '../../../dev/shop-factories.js';
 import { listNotificationTypes } from '../../../test/inbox.js';
@@ -6,6 +7,7 @@ import { startTestNode, startTestServer } from '../../../test/server.js';
 import { createBuyer, fetchBody, sendBid } from '../../../test/shop.js';
 import { createFan, createStaff, createStar, type TestUser } from '../../../test/users.js';
 import { blocks } from '../../db/schema/blocks.js';
+import { users } from '../../db/schema/users.js';
 import { runTransaction } from '../../db/transaction.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time.js';
 import { cancelPurchases } from '../checkout/cancellations.js';
@@ -22,6 +24,8 @@ const fetchOffer = async (user: TestUser, auctionId: string) =>
   (await fetchAuction(user, auctionId)).ownOffer;
 const decline = (user: TestUser, offerId: string) =>
   user.api.post(`/auction-offers/${offerId}/refusal`);
+const updateUser = (id: string, values: Partial<typeof users.$inferInsert>) =>
+  server.db.update(users).set(values).where(eq(users.id, id));
 const setVisibility = (auctionId: string, visibility: Visibility) =>
   auctionContentHandlers.auction.setVisibility?.(server.context, auctionId, visibility);
 
@@ -200,6 +204,30 @@ describe('auction offers', () => {
     await server.advanceTime(HOUR_MS);
 
     expect((await fetchOffer(second, auctionId)).status).toBe('open');
+  });
+
+  it('skips a bidder who has requested deletion', async () => {
+    const { auctionId, second, third } = await createEndedAuction();
+    await updateUser(second.id, { deletionRequestedAt: new Date() });
+
+    await server.advanceTime(DAY_MS);
+
+    expect((await fetchOffer(third, auctionId)).status).toBe('open');
+  });
+
+  it('does not suspend the winner when the star can no longer sell', async () => {
+    const [seller, winner] = [await createStar(server), await createBuyer(server)];
+    const auctionId = await createAuction(server.context, seller.id);
+    await createBid(server.context, winner.id, auctionId, 500_000);
+    await server.advanceTime(HOUR_MS);
+    await updateUser(seller.id, { accountStatus: 'suspended' });
+
+    await server.advanceTime(DAY_MS);
+
+    expect(await fetchAuction(winner, auctionId)).toMatchObject({
+      status: 'unsold',
+      biddingSuspendedUntil: null,
+    });
   });
 
   it('does not let the winner decline', async () => {

@@ -54,11 +54,13 @@ export async function setAuctionStatus(context: AppContext, id: string, status: 
   publishAuctionChange(context, id);
 }
 
+async function isSellerActive({ db }: AppContext, auction: Auction): Promise<boolean> {
+  const [star] = await db.select().from(users).where(eq(users.id, auction.starId));
+  return star !== undefined && isUserActive(star);
+}
+
 /** The highest bid of a bidder who has had no offer yet and can still buy from the star. */
 async function findNextBid({ db }: AppContext, auction: Auction) {
-  const [star] = await db.select().from(users).where(eq(users.id, auction.starId));
-  if (!star || !isUserActive(star)) return undefined;
-
   const offeredBidderIds = db
     .select({ id: auctionOffers.bidderId })
     .from(auctionOffers)
@@ -102,7 +104,8 @@ async function insertOffer(context: AppContext, auction: Auction, offer: Offer):
 
 /** Offers a locked auction's item to the next bidder, or ends it unsold. */
 async function offerToNextBidder(context: AppContext, auction: Auction): Promise<void> {
-  const bid = await findNextBid(context, auction);
+  const canSell = await isSellerActive(context, auction);
+  const bid = canSell ? await findNextBid(context, auction) : undefined;
   await setAuctionStatus(context, auction.id, bid ? 'awaiting_payment' : 'unsold');
   if (!bid) {
     return notifyUsers(context, [auction.starId], buildAuctionNotification(auction, 'unsold'));
@@ -136,14 +139,15 @@ async function suspendBidder(context: AppContext, auction: Auction, userId: stri
   await notifyUsers(context, [userId], buildAuctionNotification(auction, 'suspended', params));
 }
 
-/** An offer that a block or a sanction ends before its deadline costs the bidder nothing. */
+/** A winner is suspended only if the deadline passed while they were able to pay. */
 export async function expireOffer(context: AppContext, offerId: string): Promise<void> {
   const { offer } = await getOffer(context, offerId);
   if (offer.status !== 'open') return;
   const auction = await lockAuction(context, offer.auctionId);
   const isOverdue = offer.expiresAt <= new Date();
   await setOfferStatus(context, offerId, isOverdue ? 'expired' : 'cancelled');
-  if (isOverdue && offer.bidderId === auction.highestBidderId) {
+  const isWinner = offer.bidderId === auction.highestBidderId;
+  if (isOverdue && isWinner && (await isSellerActive(context, auction))) {
     await suspendBidder(context, auction, offer.bidderId);
   }
   await offerToNextBidder(context, auction);

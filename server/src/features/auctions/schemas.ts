@@ -48,7 +48,7 @@ const offerSchema = z
 export const auctionDetailSchema = z
   .object({
     ...auctionSchema.shape,
-    ownOffer: offerSchema.nullable(),
+    ownOffer: offerSchema.or(z.null()),
     isPolicyAccepted: z.boolean(),
     biddingSuspendedUntil: z.date().nullable(),
   })
@@ -82,7 +82,7 @@ const bidSchema = z
     id: z.string(),
     amountCents: z.number(),
     /** Null when a block or a deletion hides the bidder from the viewer. */
-    bidder: userSummarySchema.nullable(),
+    bidder: userSummarySchema.or(z.null()),
     createdAt: z.date(),
   })
   .meta({ id: 'Bid' });

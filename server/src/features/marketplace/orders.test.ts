@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createMarketItem } from '../../../dev/shop-factories.js';
@@ -185,6 +186,23 @@ describe('marketplace cancellation', () => {
 
     expect(await getAvailableCount(itemId)).toBe(1);
     expect((await fetchBody(buyer, '/purchases')).items).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  it.each([
+    { isPaid: false, expectedStatus: 'cancelled' },
+    { isPaid: true, expectedStatus: 'paid' },
+  ])('leaves a replaced order $expectedStatus', async ({ isPaid, expectedStatus }) => {
+    const itemId = await createItem();
+    const { buyer, orderId, intent } = await startCheckout(itemId);
+    if (isPaid) await payIntent(server, buyer, intent).expect(200);
+
+    await buyer.api.put(`/market/orders/${randomUUID()}`).send({
+      addressId: buyer.addressId,
+      lines: [{ itemId, quantity: 2 }],
+      replacesOrderId: orderId,
+    });
+
+    expect((await fetchBody(buyer, `/shipments/${orderId}`)).status).toBe(expectedStatus);
   });
 
   it('restocks an order that a block cancels', async () => {

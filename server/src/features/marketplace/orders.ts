@@ -14,7 +14,7 @@ import {
   lockShipment,
   setShipmentAddress,
 } from '../shipments/lifecycle.js';
-import { listShipmentLines } from '../shipments/queries.js';
+import { buildShipmentFilter, listShipmentLines } from '../shipments/queries.js';
 import { buildOnSaleFilter } from './catalog.js';
 import type { OrderInput } from './schemas.js';
 import { moveStock } from './stock.js';
@@ -61,6 +61,16 @@ async function assertSameLines(context: AppContext, orderId: string, input: Orde
   throw new AppError(409, 'order_lines_differ', `Order ${orderId} has other lines`);
 }
 
+async function cancelUnpaidOrder(context: AppContext, buyerId: string, orderId: string) {
+  const isOwnOrder = and(
+    buildShipmentFilter(orderId, buyerId),
+    eq(shipments.productKind, 'market'),
+  );
+  if ((await context.db.$count(shipments, isOwnOrder)) === 0) return;
+  const order = await lockShipment(context, orderId);
+  if (order.status === 'unpaid') await cancelShipment(context, order, 'cancelled_by_buyer');
+}
+
 /** Saves the order that checkout then sells as one item. Repeating it updates the address. */
 export function saveOrder(
   context: AppContext,
@@ -71,6 +81,7 @@ export function saveOrder(
   return runTransaction(context, async (context) => {
     await lockId(context, orderId);
     if ((await context.db.$count(shipments, eq(shipments.id, orderId))) === 0) {
+      if (input.replacesOrderId) await cancelUnpaidOrder(context, buyerId, input.replacesOrderId);
       return insertOrder(context, buyerId, orderId, input);
     }
     assertShipmentStatus(await lockShipment(context, orderId, buyerId), ['unpaid']);

@@ -78,7 +78,7 @@ export const marketplaceProduct: ProductHandler = {
       await notifyUsers(context, [starId], {
         kind: marketplaceNotifications.sold,
         params: { title, quantity },
-        path: '/studio/market',
+        path: '/studio/shop',
       });
     }
   },

@@ -65,6 +65,8 @@ export const cartQuoteSchema = z
 export const orderInputSchema = z
   .object({
     addressId: z.uuid(),
+    /** An order for an earlier version of the cart; it is cancelled if it is still unpaid. */
+    replacesOrderId: z.uuid().optional(),
     lines: z
       .array(z.object({ itemId: z.uuid(), quantity: z.int().min(1).max(MAX_QUANTITY) }))
       .min(1)

@@ -91,3 +91,7 @@ export async function listUnshippedShipmentIds(
     );
   return rows.map(({ id }) => id);
 }
+
+export async function getShippingSummary({ db }: AppContext) {
+  return { waitingCount: await db.$count(shipments, eq(shipments.status, 'paid')) };
+}

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { deliverShipment, setShipmentAddress, shipShipment } from './lifecycle.js';
-import { getShipment, listShipments } from './queries.js';
+import { getShipment, getShippingSummary, listShipments } from './queries.js';
 import {
+  queueSummarySchema,
   shipmentPageSchema,
   shipmentParamsSchema,
   shipmentQuerySchema,
@@ -65,5 +66,13 @@ export const shipmentRoutes = [
     access: 'staff',
     params: shipmentParamsSchema,
     handler: ({ context, user, params }) => deliverShipment(context, user.id, params.shipmentId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/staff/shipping-summary',
+    operationId: 'getShippingSummary',
+    access: 'staff',
+    response: queueSummarySchema,
+    handler: ({ context }) => getShippingSummary(context),
   }),
 ];

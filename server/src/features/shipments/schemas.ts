@@ -27,7 +27,7 @@ export const shipmentSchema = z
     lines: z.array(shipmentLineSchema),
     deliveryFeeCents: z.number(),
     totalCents: z.number(),
-    address: postalAddressSchema.nullable(),
+    address: postalAddressSchema.or(z.null()),
     carrier: z.string().nullable(),
     trackingNumber: z.string().nullable(),
     cancellationNote: z.string().nullable(),
@@ -56,3 +56,7 @@ export type TrackingInput = z.infer<typeof trackingInputSchema>;
 export const cancellationInputSchema = z
   .object({ note: createCheckedTextSchema(300) })
   .meta({ id: 'ShipmentCancellationInput' });
+
+export const queueSummarySchema = z
+  .object({ waitingCount: z.number() })
+  .meta({ id: 'ShopQueueSummary' });

@@ -3,7 +3,15 @@ import { pageQuerySchema } from '../../db/pagination.js';
 import type { Feature } from '../../feature.js';
 import { MESSAGE_RATE_LIMIT } from '../../http/rate-limit.js';
 import { defineRoute } from '../../http/route.js';
-import { getSouvenir, listFanSouvenirs, listSigningQueue, listStaffSouvenirs } from './queries.js';
+import { queueSummarySchema } from '../shipments/schemas.js';
+import {
+  getSigningSummary,
+  getSouvenir,
+  getStaffSummary,
+  listFanSouvenirs,
+  listSigningQueue,
+  listStaffSouvenirs,
+} from './queries.js';
 import { reportSigning, saveSouvenir } from './requests.js';
 import {
   settingsInputSchema,
@@ -121,6 +129,22 @@ export const souvenirsFeature: Feature = {
       body: statusInputSchema,
       handler: ({ context, user, params, body }) =>
         setSouvenirStatus(context, user.id, params.souvenirId, body),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/studio/signing-summary',
+      operationId: 'getSigningSummary',
+      access: 'user',
+      response: queueSummarySchema,
+      handler: ({ context, user }) => getSigningSummary(context, user.id),
+    }),
+    defineRoute({
+      method: 'get',
+      path: '/staff/souvenir-summary',
+      operationId: 'getSouvenirSummary',
+      access: 'staff',
+      response: queueSummarySchema,
+      handler: ({ context }) => getStaffSummary(context),
     }),
   ],
   events: [souvenirChangedEvent],

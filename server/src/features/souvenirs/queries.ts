@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import { buildKeyset, buildPage, type PageQuery } from '../../db/pagination.js';
@@ -100,18 +100,35 @@ export function listStaffSouvenirs(context: AppContext, query: StaffQuery) {
   return listSouvenirs(context, query, isInQueue, query.queue === 'finished' ? 'desc' : 'asc');
 }
 
-/** The items that are with the star, with only those photos that staff have approved. */
-export async function listSigningQueue(context: AppContext, starId: string, query: PageQuery) {
+function buildSigningFilter(starId: string) {
   const { id, fanId: authorId, visibility } = souvenirs;
-  const isInQueue = and(
+  return and(
     eq(souvenirs.starId, starId),
     eq(souvenirs.status, 'at_star'),
     buildVisibilityFilter(starId, { id, authorId, visibility }),
   );
-  const page = await listSouvenirs(context, query, isInQueue, 'asc');
+}
+
+/** The items that are with the star, with only those photos that staff have approved. */
+export async function listSigningQueue(context: AppContext, starId: string, query: PageQuery) {
+  const page = await listSouvenirs(context, query, buildSigningFilter(starId), 'asc');
   const items = page.items.map((souvenir) => ({
     ...souvenir,
     media: souvenir.media.filter((photo) => photo.status === 'approved'),
   }));
   return { ...page, items };
+}
+
+export async function getSigningSummary({ db }: AppContext, starId: string) {
+  const isUnsigned = and(buildSigningFilter(starId), isNull(souvenirs.signingReportedAt));
+  return { waitingCount: await db.$count(souvenirs, isUnsigned) };
+}
+
+/** Counts the requests whose next step is with staff, not with the star or the carrier. */
+export async function getStaffSummary({ db }: AppContext) {
+  const isWithStaff = or(
+    inArray(souvenirs.status, ['requested', 'picked_up', 'inspected', 'signed', 'rejected']),
+    and(eq(souvenirs.status, 'at_star'), isNotNull(souvenirs.signingReportedAt)),
+  );
+  return { waitingCount: await db.$count(souvenirs, isWithStaff) };
 }

@@ -62,7 +62,7 @@ const souvenirEventSchema = z
   .object({
     status: statusSchema,
     note: z.string().nullable(),
-    photo: mediaAssetSchema.nullable(),
+    photo: mediaAssetSchema.or(z.null()),
     /** The first name of the staff member who made the change. */
     staffName: z.string().nullable(),
     createdAt: z.date(),
@@ -72,7 +72,7 @@ const souvenirEventSchema = z
 export const souvenirDetailSchema = z
   .object({
     ...souvenirSchema.shape,
-    address: postalAddressSchema.nullable(),
+    address: postalAddressSchema.or(z.null()),
     courierFeeCents: z.number(),
     purchaseId: z.string().nullable(),
     carrier: z.string().nullable(),

@@ -137,6 +137,15 @@ describe('souvenirs', () => {
     });
   });
 
+  it("counts an item in the star's queue until they report the signing", async () => {
+    const { star, id } = await createRequest(STATUSES_TO_STAR);
+    expect(await fetchBody(star, '/studio/signing-summary')).toEqual({ waitingCount: 1 });
+
+    await star.api.post(`/studio/souvenirs/${id}/signing`).expect(204);
+
+    expect(await fetchBody(star, '/studio/signing-summary')).toEqual({ waitingCount: 0 });
+  });
+
   it('is closed to other fans and other stars', async () => {
     const { id } = await createRequest(STATUSES_TO_STAR);
     const { fan, star } = await sendRequest();

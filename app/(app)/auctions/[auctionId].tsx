@@ -1,0 +1,1 @@
+export { AuctionScreen as default } from '@/features/shop/auctions/AuctionScreen';

@@ -1,0 +1,1 @@
+export { StaffOrderScreen as default } from '@/features/shop/console/StaffOrderScreen';

@@ -1,0 +1,1 @@
+export { OrderQueueScreen as default } from '@/features/shop/console/OrderQueueScreen';

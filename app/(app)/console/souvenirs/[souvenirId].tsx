@@ -1,0 +1,1 @@
+export { StaffSouvenirScreen as default } from '@/features/shop/console/StaffSouvenirScreen';

@@ -1,0 +1,1 @@
+export { SouvenirQueueScreen as default } from '@/features/shop/console/SouvenirQueueScreen';

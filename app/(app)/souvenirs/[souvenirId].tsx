@@ -1,0 +1,1 @@
+export { SouvenirScreen as default } from '@/features/shop/souvenirs/SouvenirScreen';

@@ -1,0 +1,1 @@
+export { SouvenirRequestScreen as default } from '@/features/shop/souvenirs/SouvenirRequestScreen';

@@ -1,0 +1,1 @@
+export { AuctionEditorScreen as default } from '@/features/shop/studio/AuctionEditorScreen';

@@ -1,0 +1,1 @@
+export { MarketItemEditorScreen as default } from '@/features/shop/studio/MarketItemEditorScreen';

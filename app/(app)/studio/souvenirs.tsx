@@ -1,0 +1,1 @@
+export { SigningQueueScreen as default } from '@/features/shop/studio/SigningQueueScreen';

@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+import { i18n } from '@/i18n';
+import { parseAmount } from './parseAmount';
+
+const MIN_PRICE_CENTS = 100;
+
+const getDecimalSeparator = () => getLocales()[0].decimalSeparator ?? '.';
+
+/** Parses typed text; `message` says how to correct it. */
+export function readAmount(text: string): { amountCents: number } | { message: string } {
+  const result = parseAmount(text, getDecimalSeparator());
+  return 'problem' in result ? { message: i18n.t(`shop:amount.${result.problem}`) } : result;
+}
+
+/** The text that a price field starts with. */
+export function toAmountText(amountCents: number | null | undefined): string {
+  if (amountCents === null || amountCents === undefined) return '';
+  const digitCount = amountCents % 100 === 0 ? 0 : 2;
+  return (amountCents / 100).toFixed(digitCount).replace('.', getDecimalSeparator());
+}
+
+/** Turns the text of a price field into cents. */
+export function createPriceSchema(maximumCents: number) {
+  const rangeMessage = i18n.t('shop:amount.range', { minimumCents: MIN_PRICE_CENTS, maximumCents });
+  return z
+    .string()
+    .transform((text, context) => {
+      const result = readAmount(text);
+      if ('amountCents' in result) return result.amountCents;
+      context.addIssue({ code: 'custom', message: result.message });
+      return z.NEVER;
+    })
+    .pipe(z.number().min(MIN_PRICE_CENTS, rangeMessage).max(maximumCents, rangeMessage));
+}
