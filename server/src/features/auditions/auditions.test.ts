@@ -136,6 +136,16 @@ describe('judging', () => {
     expect(await listSubmissions(path)).toHaveLength(1);
   });
 
+  it('counts a video in the queue until it has a decision', async () => {
+    const { path } = await openAudition();
+    const getCount = async () => (await staff.api.get('/staff/auditions/queue')).body.undecidedCount;
+    const initialCount = await getCount();
+    await submitJudgedVideo(path, 'shortlist');
+    await submitVideo(path, await createFan(server));
+
+    expect(await getCount()).toBe(initialCount + 1);
+  });
+
   it('refuses a decision on a video that has been replaced', async () => {
     const { path } = await openAudition();
     const fan = await createFan(server);

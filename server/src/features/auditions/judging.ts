@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { buildKeyset, buildPage } from '../../db/pagination.js';
 import { auditionEntries, auditions, auditionSubmissions } from '../../db/schema/auditions.js';
@@ -13,6 +13,8 @@ import { lockAudition } from './rounds.js';
 import type { DecisionInput, SubmissionQuery } from './schemas.js';
 
 const isApproved = eq(auditionSubmissions.visibility, 'visible');
+/** False for a banned or deleted account. A null viewer has no blocks. */
+const hasActiveEntrant = buildAuthorFilter(sql`null`, auditionEntries.userId);
 
 export const buildDecisionFilter = (decision: SubmissionQuery['decision']) =>
   and(
@@ -22,7 +24,7 @@ export const buildDecisionFilter = (decision: SubmissionQuery['decision']) =>
       : eq(auditionSubmissions.decision, decision),
   );
 
-/** The entries of the current round, without those of banned and deleted accounts. */
+/** The entries of the current round. */
 export const buildContenderFilter = (auditionId: string) =>
   and(
     eq(auditionEntries.auditionId, auditionId),
@@ -30,7 +32,7 @@ export const buildContenderFilter = (auditionId: string) =>
       auditionEntries.round,
       sql`(select ${auditions.currentRound} from ${auditions} where ${auditions.id} = ${auditionId})`,
     ),
-    buildAuthorFilter(sql`null`, auditionEntries.userId),
+    hasActiveEntrant,
   );
 
 export async function listSubmissions(
@@ -72,6 +74,17 @@ export async function getJudgingProgress(context: AppContext, auditionId: string
     .innerJoin(auditionSubmissions, isLatestSubmission)
     .where(buildContenderFilter(auditionId));
   return requireFound(progress, `Progress of audition ${auditionId}`);
+}
+
+/** The videos that await a decision, across all running auditions. */
+export async function getJudgingQueue({ db }: AppContext) {
+  const [queue] = await db
+    .select({ undecidedCount: count() })
+    .from(auditions)
+    .innerJoin(auditionEntries, and(eq(auditionEntries.auditionId, auditions.id), eq(auditionEntries.round, auditions.currentRound)))
+    .innerJoin(auditionSubmissions, isLatestSubmission)
+    .where(and(isNull(auditions.completedAt), ne(auditions.visibility, 'deleted'), hasActiveEntrant, buildDecisionFilter('undecided')));
+  return requireFound(queue, 'Judging queue');
 }
 
 /** A decision can be changed until the round is published, and the entrant sees none before. */

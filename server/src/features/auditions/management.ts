@@ -106,7 +106,7 @@ export async function cancelAudition(
       {
         kind: auditionNotifications.cancelled,
         params: { title: audition.title },
-        path: '/auditions',
+        path: '/play?pane=auditions',
       },
     );
     await recordAuditEntry(context, {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.js';
-import { decideSubmission, getJudgingProgress, listSubmissions } from './judging.js';
+import { decideSubmission, getJudgingProgress, getJudgingQueue, listSubmissions } from './judging.js';
 import { cancelAudition, saveAudition } from './management.js';
 import { getAudition } from './queries.js';
 import { publishRound } from './results.js';
@@ -15,6 +15,14 @@ import {
 } from './schemas.js';
 
 export const staffRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/staff/auditions/queue',
+    operationId: 'getAuditionQueue',
+    access: 'staff',
+    response: z.object({ undecidedCount: z.number() }).meta({ id: 'AuditionQueue' }),
+    handler: ({ context }) => getJudgingQueue(context),
+  }),
   defineRoute({
     method: 'put',
     path: '/staff/auditions/:auditionId',

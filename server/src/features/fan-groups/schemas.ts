@@ -9,9 +9,7 @@ import { visibilitySchema } from '../visibility/schemas.js';
 
 const MAX_MUTE_MINUTES = 30 * 24 * 60;
 
-const messagePreviewSchema = z
-  .object({ sender: userSummarySchema, text: z.string() })
-  .meta({ id: 'GroupMessagePreview' });
+const messagePreviewSchema = z.object({ sender: userSummarySchema, text: z.string() });
 export type MessagePreview = z.infer<typeof messagePreviewSchema>;
 
 export const groupSchema = z
@@ -73,7 +71,7 @@ export const messageSchema = z
     text: z.string(),
     replyToId: z.string().nullable(),
     /** The message of `replyToId`, if the viewer may see it. Always null in an event. */
-    quote: z.object(messagePreviewSchema.shape).nullable(),
+    quote: messagePreviewSchema.nullable(),
     reactionCounts: reactionCountsSchema,
     ownReactions: z.array(reactionSchema),
     visibility: visibilitySchema,

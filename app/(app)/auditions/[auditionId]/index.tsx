@@ -1,0 +1,1 @@
+export { AuditionScreen as default } from '@/features/auditions/AuditionScreen';

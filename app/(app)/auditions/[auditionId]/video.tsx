@@ -1,0 +1,1 @@
+export { AuditionVideoScreen as default } from '@/features/auditions/AuditionVideoScreen';

@@ -1,0 +1,1 @@
+export { AdEditorScreen as default } from '@/features/ads/AdEditorScreen';

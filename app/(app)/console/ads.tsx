@@ -1,0 +1,1 @@
+export { StaffAdsScreen as default } from '@/features/ads/StaffAdsScreen';

@@ -1,0 +1,1 @@
+export { AuditionEditorScreen as default } from '@/features/auditions/AuditionEditorScreen';

@@ -1,0 +1,1 @@
+export { JudgingScreen as default } from '@/features/auditions/JudgingScreen';

@@ -1,0 +1,1 @@
+export { StaffGroupActivitiesScreen as default } from '@/features/groups/StaffGroupActivitiesScreen';

@@ -1,0 +1,1 @@
+export { GroupActivityEditorScreen as default } from '@/features/groups/GroupActivityEditorScreen';

@@ -1,0 +1,1 @@
+export { GroupEntryScreen as default } from '@/features/groups/GroupEntryScreen';

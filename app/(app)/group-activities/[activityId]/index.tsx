@@ -1,0 +1,1 @@
+export { GroupActivityScreen as default } from '@/features/groups/GroupActivityScreen';

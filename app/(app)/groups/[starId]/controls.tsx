@@ -1,0 +1,1 @@
+export { GroupControlsScreen as default } from '@/features/groups/GroupControlsScreen';

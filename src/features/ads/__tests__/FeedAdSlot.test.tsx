@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { mockApi, renderScreen } from '../../../../test/renderScreen';
+import { FeedAdSlot } from '../FeedAdSlot';
+
+const createAd = (id: string) => ({
+  id,
+  advertiser: `Advertiser ${id}`,
+  text: 'New pressings every Friday.',
+  linkUrl: 'https://groove.example/new',
+  image: { mediumUrl: '/media/image-1/medium.webp', blurhash: null },
+});
+
+function renderSlots(adIds: string[], slotIndexes = [0]) {
+  mockApi.onGet('/ads').reply(200, { items: adIds.map(createAd) });
+  renderScreen(
+    <>
+      {slotIndexes.map((slotIndex) => (
+        <FeedAdSlot key={slotIndex} slotIndex={slotIndex} />
+      ))}
+    </>,
+  );
+}
+
+describe('FeedAdSlot', () => {
+  it('renders nothing without a running ad', async () => {
+    renderSlots([]);
+
+    await waitFor(() => expect(mockApi.history.get).toHaveLength(1));
+    expect(screen.queryByTestId('ad')).toBeNull();
+  });
+
+  it('shows a different labelled ad in consecutive slots', async () => {
+    renderSlots(['a', 'b'], [0, 1]);
+
+    expect(await screen.findByText('Advertiser a')).toBeOnTheScreen();
+    expect(screen.getByText('Advertiser b')).toBeOnTheScreen();
+    expect(screen.getAllByText('Ad')).toHaveLength(2);
+  });
+
+  it('opens the link and counts the tap', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    renderSlots(['a']);
+    fireEvent.press(await screen.findByRole('link'));
+
+    expect(openUrl).toHaveBeenCalledWith('https://groove.example/new');
+    await waitFor(() =>
+      expect(mockApi.history.post).toMatchObject([
+        { url: '/ads/a/events', data: '{"type":"tap"}' },
+      ]),
+    );
+  });
+});

@@ -1,0 +1,10 @@
+import { AuditionList } from './AuditionList';
+
+export function AuditionsPane() {
+  return (
+    <AuditionList
+      scopes={['current', 'entered', 'completed']}
+      getPath={({ id }) => `/auditions/${id}`}
+    />
+  );
+}

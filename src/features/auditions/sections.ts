@@ -1,0 +1,2 @@
+export { AuditionConsoleRows } from './components/AuditionConsoleRows';
+export { AuditionsPane } from './components/AuditionsPane';

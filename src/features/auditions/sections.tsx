@@ -1,2 +1,0 @@
-export const AuditionsPane = () => null;
-export const AuditionConsoleRows = () => null;

@@ -1,0 +1,3 @@
+export { GroupConsoleRows } from './components/GroupConsoleRows';
+export { GroupsPane } from './components/GroupsPane';
+export { StarGroupTab } from './components/StarGroupTab';
