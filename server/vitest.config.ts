@@ -5,8 +5,7 @@ export default defineConfig({
     include: ['{src,dev,test,moderation}/**/*.test.ts'],
     exclude: ['**/*.janus.test.ts'],
     globalSetup: 'test/global-setup.ts',
-    // Child processes inherit these arguments, which lets them load TypeScript sources.
-    execArgv: ['--import', 'tsx'],
+    setupFiles: 'test/setup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 10_000 } },

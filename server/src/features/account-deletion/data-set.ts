@@ -7,7 +7,7 @@ export interface DataSet {
   name: string;
   /** Absent for rows that are another person's record of the user. */
   listRows?: (db: Database, userId: string) => Promise<Record<string, unknown>[]>;
-  /** Skips the rows of `heldIds`. Returns the ids of the erased rows, where the table has ids. */
+  /** Skips the rows of `heldIds`. Returns the ids of the erased rows, where the table has UUIDs. */
   eraseRows: (db: Database, userId: string, heldIds: string[]) => Promise<string[]>;
 }
 
@@ -47,7 +47,7 @@ export function defineDataSet<Table extends PgTable>(
               .where(buildOwnerFilter(userId)),
     async eraseRows(db, userId, heldIds) {
       if (erasure === 'keep') return [];
-      const idColumn = columns.id;
+      const idColumn = columns.id?.columnType === 'PgUUID' ? columns.id : undefined;
       const filter = and(
         buildOwnerFilter(userId),
         erasableWhere,

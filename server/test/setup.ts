@@ -1,0 +1,2 @@
+// Child processes inherit these arguments, which lets them load TypeScript sources.
+process.execArgv.push('--import', 'tsx');
