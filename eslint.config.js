@@ -22,7 +22,7 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
 const featureZones = readdirSync('src/features').map((feature) => ({
   target: `src/features/${feature}`,
   from: 'src/features',
-  except: [feature, ...SHARED_FEATURES].map((name) => `./${name}`),
+  except: [...new Set([feature, ...SHARED_FEATURES])].map((name) => `./${name}`),
 }));
 
 module.exports = defineConfig(

@@ -11,6 +11,7 @@ import { seedGroupActivities } from './group-activities.js';
 import { seedLearningSessions } from './learning-sessions.js';
 import { seedMeetups } from './meetups.js';
 import { seedModeration } from './moderation.js';
+import { seedOversight } from './oversight.js';
 import { seedPeople } from './people.js';
 import { seedPosts } from './posts.js';
 import { seedQa } from './qa.js';
@@ -31,7 +32,7 @@ const SEED_STEPS = [
   seedAuditions,
   seedAds,
   seedModeration,
-  seedEarnings,
+  seedEarnings, seedOversight,
 ];
 
 /** Fills an empty database with demo content, with times relative to now. */

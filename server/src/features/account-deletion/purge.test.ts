@@ -112,14 +112,14 @@ describe('before the purge', () => {
         .filter((name) => !coveredTables.includes(name))
         .sort(),
     ).toEqual([
-      // These hold the user's id only, are written by staff, or are erased by `purgeModerationData`.
+      // These hold the user's id only, are written by staff, or have their own purge step.
       'ads',
       'auction_offers',
       'audit_entries',
       'auditions',
       'banned_identifiers',
       'cases',
-      'live_calls',
+      'live_calls', 'media',
       'qa_offers',
       'qa_threads',
       'quizzes',
@@ -156,11 +156,11 @@ describe('after the purge', () => {
   );
 
   it('finds the name of the star only in text that other people wrote', async () => {
-    // In the seed these are an audition brief, an impersonator's report and a quiz option.
+    // In the seed these are an audition brief, a quiz option, and an impersonator and their case.
     expect((await findTablesContaining(star.displayName)).sort()).toEqual([
       'public.auditions',
       'public.cases',
-      'public.quizzes',
+      'public.quizzes', 'public.users',
     ]);
   });
 
