@@ -12,7 +12,7 @@ import { startTestServer } from '../../../test/server.js';
 import { createFan, createStaff, createStar, type TestUser } from '../../../test/users.js';
 import { quizAnswers } from '../../db/schema/quizzes.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../lib/time.js';
-import { MAX_ANSWER_CHANGE_COUNT } from './answers.js';
+import { MAX_ANSWER_CHANGE_COUNT, writeAnswer } from './answer-writer.js';
 import { finalizeAnswers } from './lock.js';
 import { runQuizTransaction } from './rows.js';
 
@@ -34,6 +34,27 @@ describe('answering', () => {
     await sendAnswer(fan, quizId, 0).expect(204);
     await sendAnswer(fan, quizId, 2).expect(204);
 
+    expect(await fetchQuiz(fan, quizId)).toMatchObject({ myChoice: 2, answerCount: 1 });
+  });
+
+  it('applies concurrent answers in order, and refuses only the invalid one', async () => {
+    const quizId = await createOpenQuiz(server);
+    const writeChoice = (player: TestUser, choice: number) =>
+      writeAnswer(server.db, quizId, {
+        userId: player.id,
+        choice,
+        revision: 1,
+        answeredAt: new Date(),
+      });
+
+    const results = await Promise.all([
+      writeChoice(fan, 0),
+      writeChoice(fan, 1),
+      writeChoice(otherFan, 5),
+      writeChoice(fan, 2),
+    ]);
+
+    expect(results.map(Boolean)).toEqual([true, true, false, true]);
     expect(await fetchQuiz(fan, quizId)).toMatchObject({ myChoice: 2, answerCount: 1 });
   });
 
