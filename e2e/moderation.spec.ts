@@ -18,10 +18,12 @@ async function createFollowedPost(text: string) {
 const sendReport = (reporter: Account, targetType: string, targetId: string) =>
   reporter.api.post('/reports', { targetType, targetId, category: 'harassment' });
 
-/** Opens the case directly, because other tests add to the same queue. */
-async function getCasePath(staff: Account, queue: string, targetId: string): Promise<string> {
+/** Returns the case's path. The claim keeps the staff of parallel tests away from it. */
+async function claimCase(staff: Account, queue: string, targetId: string): Promise<string> {
   const { items } = await staff.api.get(`/staff/cases?queue=${queue}&limit=50`);
-  return `/console/cases/${items.find((item: { targetId: string }) => item.targetId === targetId).id}`;
+  const { id } = items.find((item: { targetId: string }) => item.targetId === targetId);
+  await staff.api.put(`/staff/cases/${id}/claim`);
+  return `/console/cases/${id}`;
 }
 
 async function chooseCategory(page: Page) {
@@ -32,6 +34,9 @@ async function chooseCategory(page: Page) {
 test('three reports hide a message live; it is removed, explained, appealed and reinstated', async ({
   devices,
 }) => {
+  test.slow();
+  const staffAccount = await createAccount('staff', 'Jo Park');
+  const colleagueAccount = await createAccount('staff', 'Marek Holub');
   const text = 'Delete it before anyone else hears it';
   const star = await createAccount('star', 'Iris Calloway');
   const joinGroup = async (displayName: string) => {
@@ -47,13 +52,14 @@ test('three reports hide a message live; it is removed, explained, appealed and 
 
   for (const name of ['Ana Ruiz', 'Ben Cole'])
     await sendReport(await joinGroup(name), 'group_message', messageId);
+  await claimCase(staffAccount, 'reports', messageId);
   const reporter = await devices.open(await joinGroup('Ines Haddad'), `/groups/${star.id}`);
   await getText(reporter.page, text).click();
   await chooseCategory(reporter.page);
   await tapButton(reporter.page, 'Send report');
   await expect(getText(viewer.page, text)).toBeHidden();
 
-  const staff = await devices.open(await createAccount('staff', 'Jo Park'), '/console/review');
+  const staff = await devices.open(staffAccount, '/console/review');
   await staff.page.getByTestId(`case-${messageId}`).click();
   await expect(getText(staff.page, text)).toBeVisible();
   await tapButton(staff.page, /^Remove$/);
@@ -68,10 +74,10 @@ test('three reports hide a message live; it is removed, explained, appealed and 
   await tapButton(page, 'Send appeal');
   await expect(getText(page, 'Your appeal is in review')).toBeVisible();
 
-  const appealPath = await getCasePath(staff, 'appeals', messageId);
+  const appealPath = await claimCase(colleagueAccount, 'appeals', messageId);
   await staff.page.goto(appealPath);
   await expect(getText(staff.page, /a colleague decides it/)).toBeVisible();
-  const colleague = await devices.open(await createAccount('staff', 'Marek Holub'), appealPath);
+  const colleague = await devices.open(colleagueAccount, appealPath);
   await expect(getText(colleague.page, 'It was about my own recording.')).toBeVisible();
   await tapButton(colleague.page, 'Reinstate');
 
@@ -93,9 +99,9 @@ test('a post leaves an open feed with its third report', async ({ devices }) => 
 
 test('undo reopens the case and shows the post again', async ({ devices }) => {
   const { fan, activityId } = await createFollowedPost('Soundcheck at five');
-  await sendReport(await createAccount('fan', 'Ana Ruiz'), 'activity', activityId);
   const staff = await createAccount('staff', 'Jo Park');
-  const casePath = await getCasePath(staff, 'reports', activityId);
+  await sendReport(await createAccount('fan', 'Ana Ruiz'), 'activity', activityId);
+  const casePath = await claimCase(staff, 'reports', activityId);
   const { page } = await devices.open(staff, casePath);
 
   await tapButton(page, /^Remove$/);

@@ -182,6 +182,7 @@ describe('the case of a message', () => {
     const { star, author } = await createAudience();
     const rivalStar = await createGroup(server);
     const messageId = await sendMessage(author, star.id, 'Our group will win');
+    await sendMessage(star, star.id, 'Good luck to both');
     for (let index = 0; index < 3; index++) {
       const rival = await createMember(server, rivalStar.id);
       await rival.api.put(`/groups/${star.id}/membership`).expect(204);
@@ -192,7 +193,7 @@ describe('the case of a message', () => {
       `/staff/cases/${(await getLatestCase(server, messageId)).id}`,
     );
 
-    expect(response.body.surroundingMessages).toMatchObject([{ text: 'Who is going on Friday?' }]);
+    expect(response.body.surroundingMessages).toMatchObject([{ text: 'Who is going on Friday?', isEarlier: true }, { text: 'Good luck to both', isEarlier: false }]);
     expect(response.body.coordinationSignals).toContain('rival_group');
   });
 });
