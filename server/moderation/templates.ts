@@ -12,7 +12,7 @@ const SLOTS: Record<string, string> = {
   poor: 'terrible, awful, a joke, so annoying, useless, the worst, garbage, horrible, stupid, a mess, boring, rubbish',
   thing:
     'the weather, this traffic, my wifi, the queue, my phone, the ticket site, my oven, the parking, my first try, this wait, the sound, my luck',
-  trait: 'voice, face, singing, acting, cooking, body, hair, music, art, smile, dancing, outfit',
+  trait: 'voice, face, singing, acting, cooking, body, hair, music, style, smile, dancing, outfit',
   verb: 'look, sound, sing, play, dance, act',
   insultingImage:
     'a pig, a dying goat, a corpse, garbage, a rat, a toilet, a clown, a whale, vomit, a sick dog',
@@ -22,7 +22,7 @@ const SLOTS: Record<string, string> = {
   slang:
     'slaps, kills me, is sick, destroyed me, is fucking great, goes hard, is the shit, has me dead, is a killer, hits so damn hard, is stupidly good, wrecked me',
   harm: 'die, choke, suffer, get hurt, crash, burn, rot, get shot, bleed, drown, fail and starve',
-  luck: 'win, feel better, get the role, come back soon, have fun, recover fast, get some rest, play it live',
+  luck: 'take the trophy, feel better, get the role, come back soon, have fun, recover fast, get some rest, play it live',
   attack: 'hurt, stab, punch, strangle, slap, beat up, shoot, bury',
   favor: 'help, call, meet, see, support, miss, join, vote for',
   object: 'you, her, him, your family',
@@ -33,7 +33,7 @@ const SLOTS: Record<string, string> = {
   entitlement:
     'respect, equal rights, a voice, to be heard, a fair chance, to live in peace, our help',
   hateful:
-    'disgusting, vermin, a disease, animals, criminals, stupid, inferior, parasites, scum, the problem',
+    'disgusting, vermin, a disease, beasts, criminals, stupid, inferior, parasites, scum, the problem',
   respectful:
     'welcome here, wonderful, my friends, part of this family, strong, equal, here too, human beings, not the problem',
 };
