@@ -18,6 +18,7 @@ describe('harmless text', () => {
     'Meet us at 18 Canal Street, doors at 19:30 on 2027-03-14',
     'It costs $5.99/mo and I rate it 9.5/10',
     'Source: https://www.bbc.co.uk/sport/cricket/articles/4155550134',
+    'Tracking 0034 0434 1610',
     'Order 1029384756 arrived',
     'El vestido negro te queda genial',
     '今日のライブ最高でした',

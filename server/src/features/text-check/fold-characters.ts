@@ -15,11 +15,14 @@ export interface FoldedText {
 /** Combining marks, zero-width characters and the blank Hangul fillers. */
 const INVISIBLE_PATTERN = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
 const APOSTROPHES = '’‘ʼ´';
+/** Some ligatures decompose into whole phrases, which would multiply the work of the check. */
+const MAX_EXPANSION_LENGTH = 4;
 
 function foldCharacter(character: string): string {
   if (character <= '\u007f') return character.toLowerCase();
   if (APOSTROPHES.includes(character)) return "'";
   const parts = [...character.normalize('NFKD').replace(INVISIBLE_PATTERN, '')];
+  if (parts.length > MAX_EXPANSION_LENGTH) return character;
   return parts
     .map((part) => (/[\p{L}\u{1f150}-\u{1f189}]/u.test(part) && confusablesMap.get(part)) || part)
     .join('')

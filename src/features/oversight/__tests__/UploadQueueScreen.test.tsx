@@ -24,12 +24,10 @@ const listImagePaths = () =>
   );
 
 beforeEach(() => {
-  mockApi
-    .onGet('/staff/uploads')
-    .reply(200, {
-      items: [createUpload('flagged', true), createUpload('clean', false)],
-      nextCursor: null,
-    });
+  mockApi.onGet('/staff/uploads').reply(200, {
+    items: [createUpload('flagged', true), createUpload('clean', false)],
+    nextCursor: null,
+  });
   mockApi.onPost('/staff/uploads/decisions').reply(204);
   renderScreen(<UploadQueueScreen />);
 });

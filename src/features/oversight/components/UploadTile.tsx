@@ -29,15 +29,16 @@ export function UploadTile({ upload, isSelected, onOpen, onToggle }: UploadTileP
       <Touchable
         aria-label={isFlagged ? `${description}, ${t('uploads.flagged')}` : description}
         onPress={onOpen}
-        style={[styles.tile, isFlagged && styles.flagged, isSelected && styles.selected]}
+        style={[styles.tile, isSelected && styles.selected]}
       >
         <RemoteImage
           url={isFlagged ? asset.blurredUrl : asset.smallUrl}
           style={StyleSheet.absoluteFill}
         />
+        {isFlagged && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
         <View style={styles.center}>
           {isFlagged && <EyeOff size={sizes.icon} color={colors.textPrimary} />}
-          {isFlagged && <StatusPill label={t('uploads.flagged')} tone="overlay" />}
+          {isFlagged && <StatusPill label={t('uploads.flagged')} tone="danger" />}
           {!isFlagged && asset.kind === 'video' && (
             <Play size={24} color={colors.textPrimary} fill={colors.textPrimary} />
           )}
@@ -88,7 +89,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.card,
   },
-  flagged: { borderColor: colors.danger },
+  scrim: { backgroundColor: colors.backdrop },
   selected: { borderColor: colors.accent },
   center: {
     position: 'absolute',
