@@ -1,10 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import type { AppContext } from '../../src/context.js';
-import { callSettings } from '../../src/db/schema/calls.js';
+import { callSettings, callSlots } from '../../src/db/schema/calls.js';
+import { purchases } from '../../src/db/schema/ledger.js';
+import { liveCalls } from '../../src/db/schema/live-calls.js';
+import { media } from '../../src/db/schema/media.js';
+import { notifications } from '../../src/db/schema/notifications.js';
 import { scheduleEntries } from '../../src/db/schema/schedule.js';
-import { insertSlots } from '../../src/features/calls/slots.js';
+import { renderPhotoCard } from '../../src/features/calls/live/photo-card.js';
+import { getCallPath, insertSlots } from '../../src/features/calls/slots.js';
+import { deliverPurchase } from '../../src/features/ledger/earnings.js';
+import { writeImageVariants } from '../../src/features/media/encode.js';
+import { removeScheduleEntries } from '../../src/features/schedule/service.js';
 import { createBookedSlot } from '../call-factories.js';
+import { getArtworkPath } from './artwork.js';
 import type { People } from './people.js';
 import type { SeedStep } from './types.js';
 
@@ -92,11 +104,76 @@ async function seedRun(context: AppContext, people: People, run: DemoRun, firstS
   }
 }
 
+async function createPhoto(
+  context: AppContext,
+  slot: { id: string; bookedBy: string },
+  day: DateTime,
+) {
+  const card = await renderPhotoCard({
+    starFrame: await readFile(getArtworkPath('portrait-singer')),
+    fanFrame: await readFile(getArtworkPath('portrait-fan-1')),
+    title: 'Lena & Niamh',
+    date: day.toFormat('MMM d, yyyy', { locale: 'en' }).toUpperCase(),
+  });
+  const id = randomUUID();
+  const directory = await context.adapters.mediaStorage.createDirectory(id);
+  const cardPath = path.join(directory, 'card.jpg');
+  await writeFile(cardPath, card);
+  await context.db.insert(media).values({
+    ...(await writeImageVariants(cardPath, directory)),
+    id,
+    ownerId: slot.bookedBy,
+    purpose: 'call_photo',
+    kind: 'image',
+    status: 'approved',
+    targetType: 'call',
+    targetId: slot.id,
+  });
+  await rm(cardPath);
+  return id;
+}
+
+/** Checkout sells only future slots, so the call is bought first and then moved into the past. */
+async function seedCompletedCall(context: AppContext, { stars, fans }: People): Promise<void> {
+  const start = DateTime.now().minus({ days: 6 }).set({ hour: 19 }).startOf('hour');
+  const startAt = start.toJSDate();
+  const slot = await createBookedSlot(context, {
+    ...NOTES.niamh,
+    starId: stars.lena,
+    fanId: fans.niamh,
+    startAt: start.plus({ days: 60 }).toJSDate(),
+  });
+  await removeScheduleEntries(context, [slot.id]);
+  await context.db
+    .update(callSlots)
+    .set({ startAt, status: 'done' })
+    .where(eq(callSlots.id, slot.id));
+  await context.db
+    .update(purchases)
+    .set({ dueAt: startAt })
+    .where(eq(purchases.id, slot.purchaseId));
+  await context.db
+    .update(liveCalls)
+    .set({
+      outcome: 'completed',
+      startedAt: startAt,
+      endedAt: start.plus({ minutes: slot.lengthMin }).toJSDate(),
+      connectedSeconds: slot.lengthMin * 60,
+      photoStatus: 'taken',
+      photoMediaId: await createPhoto(context, slot, start),
+    })
+    .where(eq(liveCalls.slotId, slot.id));
+  await context.db.delete(notifications).where(eq(notifications.path, getCallPath(slot.id)));
+  await deliverPurchase(context, slot.purchaseId);
+}
+
 export const seedCalls: SeedStep = async (context, people) => {
   await context.db.insert(callSettings).values([
     { starId: people.stars.lena, excludedTopics: ['Relationships', 'Where I live', 'Politics'] },
     { starId: people.stars.dev, excludedTopics: ['Team selection', 'Betting'] },
   ]);
+
+  await seedCompletedCall(context, people);
 
   const now = DateTime.now();
   const nextRunStart = now.startOf('hour').plus({ minutes: now.minute < 30 ? 60 : 90 });

@@ -50,7 +50,7 @@ const bookingSchema = z
     ...slotShape,
     status: z.enum(CALL_SLOT_STATUSES).meta({ id: 'CallSlotStatus' }),
     star: userSummarySchema,
-    fan: userSummarySchema.nullable(),
+    fan: userSummarySchema.or(z.null()),
     namePronunciation: z.string(),
     note: z.string(),
     cancelledAt: z.date().nullable(),
@@ -79,7 +79,7 @@ export const bookingDetailSchema = z
     /** How the fan's purchase was refunded, if it was. Null for the star. */
     refundMethod: z.enum(['money', 'credit']).nullable(),
     /** The viewer's own rating. */
-    rating: ratingSchema.nullable(),
+    rating: ratingSchema.or(z.null()),
   })
   .meta({ id: 'CallBookingDetail' });
 

@@ -62,9 +62,9 @@ export const orderSchema = z
     /** Null when moderation, a block or the viewer's report hides it. */
     request: z.object({ recipient: z.string(), note: z.string() }).nullable(),
     /** The star sees every state of it; the fan only the delivered one. */
-    video: mediaAssetSchema.nullable(),
-    videoVisibility: visibilitySchema.nullable(),
-    declineReason: declineReasonSchema.nullable(),
+    video: mediaAssetSchema.or(z.null()),
+    videoVisibility: visibilitySchema.or(z.null()),
+    declineReason: declineReasonSchema.or(z.null()),
     /** Null for the star. */
     purchaseId: z.string().nullable(),
     dueAt: z.date(),

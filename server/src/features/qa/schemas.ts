@@ -30,7 +30,7 @@ export const catalogSchema = z
     star: userSummarySchema,
     offers: z.array(offerSchema),
     /** The viewer's thread with the star, once they have bought a bundle. */
-    thread: threadSchema.nullable(),
+    thread: threadSchema.or(z.null()),
   })
   .meta({ id: 'QaCatalog' });
 
@@ -39,7 +39,7 @@ export const messageSchema = z
     id: z.string(),
     senderId: z.string(),
     text: z.string(),
-    questionStatus: z.enum(QUESTION_STATUSES).meta({ id: 'QaQuestionStatus' }).nullable(),
+    questionStatus: z.enum(QUESTION_STATUSES).meta({ id: 'QaQuestionStatus' }).or(z.null()),
     questionNumber: z.number().nullable(),
     bundleTotal: z.number(),
     questionId: z.string().nullable(),

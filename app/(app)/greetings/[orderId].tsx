@@ -1,0 +1,1 @@
+export { GreetingScreen as default } from '@/features/greetings/GreetingScreen';

@@ -1,0 +1,1 @@
+export { QaThreadScreen as default } from '@/features/qa/QaThreadScreen';

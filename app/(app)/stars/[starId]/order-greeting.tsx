@@ -1,0 +1,1 @@
+export { GreetingRequestScreen as default } from '@/features/greetings/GreetingRequestScreen';

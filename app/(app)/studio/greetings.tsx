@@ -1,0 +1,1 @@
+export { GreetingQueueScreen as default } from '@/features/greetings/GreetingQueueScreen';

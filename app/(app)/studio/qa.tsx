@@ -1,0 +1,1 @@
+export { QaInboxScreen as default } from '@/features/qa/QaInboxScreen';

@@ -1,0 +1,2 @@
+export { GreetingQueueRow } from './components/GreetingQueueRow';
+export { StarGreetingsTab } from './components/StarGreetingsTab';

@@ -1,0 +1,2 @@
+export { QuestionQueueRow } from './components/QuestionQueueRow';
+export { StarQaTab } from './components/StarQaTab';
