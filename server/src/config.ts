@@ -34,6 +34,8 @@ const configSchema = z.object({
   SIGN_IN_CODES_PER_IP_PER_HOUR: countSchema.min(1).default(30),
   TRUSTED_PROXY_COUNT: countSchema.default(0),
   RUN_JOB_WORKER: z.stringbool().default(true),
+  METRICS_PORT: countSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

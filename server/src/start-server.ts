@@ -44,7 +44,7 @@ export async function startServer(
   );
   await once(httpServer.listen(context.config.PORT), 'listening');
   const stopGateway = startGateway(context, httpServer, featureList);
-  const worker = context.config.RUN_JOB_WORKER
+  const stopWorker = context.config.RUN_JOB_WORKER
     ? await startWorker(context, jobHandlers)
     : undefined;
 
@@ -54,7 +54,7 @@ export async function startServer(
       const httpClosed = once(httpServer.close(), 'close');
       await Promise.all(featureStoppers.map((stopFeature) => stopFeature()));
       stopGateway();
-      await Promise.all([httpClosed, worker?.stop()]);
+      await Promise.all([httpClosed, stopWorker?.()]);
       await context.adapters.mediaAnalyzer.close();
       await context.eventBus.close();
       await context.pool.end();

@@ -2,6 +2,7 @@ import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import type { AppContext } from '../context.js';
 import type { Feature } from '../feature.js';
+import { requestDurations } from '../metrics.js';
 import { createErrorHandler } from './error-handler.js';
 import { AppError } from './errors.js';
 import { buildOpenApiDocument } from './openapi.js';
@@ -17,6 +18,10 @@ function mountRoute(router: Router, context: AppContext, route: Route): void {
     // Only the operation is logged: URLs, headers and bodies carry tokens and user text.
     response.once('finish', () => {
       const durationMs = Math.round(performance.now() - startTime);
+      requestDurations.observe(
+        { operation: route.operationId, status: response.statusCode },
+        durationMs / 1000,
+      );
       context.logger.info({
         operationId: route.operationId,
         status: response.statusCode,

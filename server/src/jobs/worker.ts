@@ -1,12 +1,14 @@
+import { EventEmitter } from 'node:events';
 import {
   Logger,
   parseCronItems,
   run,
-  type Runner,
+  type WorkerEvents,
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
 import type { AppContext } from '../context.js';
+import { HEARTBEAT_INTERVAL_MS, recordHeartbeat, unlockAbandonedJobs } from './heartbeat.js';
 import type { JobHandler } from './job.js';
 
 const CONCURRENCY = 6;
@@ -36,14 +38,35 @@ export function buildWorkerOptions(context: AppContext, handlers: JobHandler[]):
   };
 }
 
-export function startWorker(context: AppContext, handlers: JobHandler[]): Promise<Runner> {
+/** Returns the function that stops the worker after its running jobs. */
+export async function startWorker(
+  context: AppContext,
+  handlers: JobHandler[],
+): Promise<() => Promise<void>> {
   const cronItems = handlers.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
-  return run({
+  const events: WorkerEvents = new EventEmitter();
+  const poolId = new Promise<string>((resolve) =>
+    events.once('pool:create', ({ workerPool }) => resolve(workerPool.id)),
+  );
+  const runner = await run({
     ...buildWorkerOptions(context, handlers),
+    events,
     concurrency: CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     parsedCronItems: parseCronItems(cronItems),
   });
+
+  async function reportLiveness() {
+    try {
+      await recordHeartbeat(context, await poolId);
+      await unlockAbandonedJobs(context);
+    } catch (error) {
+      context.logger.warn({ err: error }, 'Worker heartbeat failed');
+    }
+  }
+  await reportLiveness();
+  const heartbeatTimer = setInterval(() => void reportLiveness(), HEARTBEAT_INTERVAL_MS);
+  return () => runner.stop().finally(() => clearInterval(heartbeatTimer));
 }

@@ -29,10 +29,9 @@ export function buildActivitySelection(viewerId: ViewerId) {
   };
 }
 
-export function toActivity(
-  context: AppContext,
-  row: SelectResultFields<ReturnType<typeof buildActivitySelection>>,
-): Activity {
+export type ActivityRow = SelectResultFields<ReturnType<typeof buildActivitySelection>>;
+
+export function toActivity(context: AppContext, row: ActivityRow): Activity {
   return {
     ...row,
     type: 'activity',

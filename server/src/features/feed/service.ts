@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/client.js';
 import { buildPage, decodeCursor, type PageQuery } from '../../db/pagination.js';
@@ -14,8 +14,16 @@ import {
   buildPaidPostSelection,
   paidPostContentColumns,
   toPaidPost,
+  type PaidPostRow,
 } from '../paid-posts/queries.js';
 import { buildAuthorFilter, buildItemFilter } from '../visibility/filter.js';
+
+/** A row as JSON, in which times are strings. */
+type JsonRow<Row> = {
+  [Key in keyof Row]: Date extends Row[Key] ? Exclude<Row[Key], Date> | string : Row[Key];
+};
+type FeedRow =
+  ({ type: 'activity' } & JsonRow<ActivityRow>) | ({ type: 'paid_post' } & JsonRow<PaidPostRow>);
 
 const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
@@ -35,11 +43,30 @@ function buildNewestRows(
   )`;
 }
 
+function buildJsonObject(type: FeedRow['type'], selection: Record<string, SQLWrapper>) {
+  const properties = Object.entries(selection).map(
+    ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`,
+  );
+  return sql`json_build_object('type', ${sql.raw(`'${type}'`)}, ${sql.join(properties, sql`, `)})`;
+}
+
+function toFeedItem(context: AppContext, row: FeedRow) {
+  const publishedAt = new Date(row.publishedAt);
+  if (row.type === 'paid_post') return toPaidPost(context, { ...row, publishedAt });
+  return toActivity(context, {
+    ...row,
+    publishedAt,
+    editedAt: row.editedAt === null ? null : new Date(row.editedAt),
+  });
+}
+
 const getFeedQuery = definePreparedQuery((db) =>
   db
     .select({
-      activity: buildActivitySelection(viewerId),
-      paidPost: buildPaidPostSelection(viewerId),
+      // Drizzle maps each column of each row in JavaScript; one JSON column halves that cost.
+      item: sql<FeedRow>`case when ${activities.id} is null
+        then ${buildJsonObject('paid_post', buildPaidPostSelection(viewerId))}
+        else ${buildJsonObject('activity', buildActivitySelection(viewerId))} end`,
     })
     .from(
       sql`(
@@ -65,9 +92,6 @@ export async function listFeed(context: AppContext, viewerId: string, query: Pag
     cursorId,
     rowLimit: query.limit + 1,
   });
-  const items = rows.flatMap(({ activity, paidPost }) => [
-    ...(activity ? [toActivity(context, activity)] : []),
-    ...(paidPost ? [toPaidPost(context, paidPost)] : []),
-  ]);
+  const items = rows.map(({ item }) => toFeedItem(context, item));
   return buildPage(items, query, (item) => item.publishedAt);
 }

@@ -32,7 +32,7 @@ export function buildPaidPostSelection(viewerId: ViewerId) {
     mediaIds: paidPosts.mediaIds,
     images: sql<
       MediaRow[] | null
-    >`case when ${paidPosts.id} is not null and (${isAuthor} or ${selectIsEntitled(viewerId, paidPosts.id)})
+    >`case when ${isAuthor} or ${selectIsEntitled(viewerId, paidPosts.id)}
       then ${selectMediaRows(paidPosts.mediaIds)} end`,
     visibility: paidPosts.visibility,
     reviewStatus: sql<PaidPost['reviewStatus']>`case when not ${isAuthor} then null
@@ -42,10 +42,9 @@ export function buildPaidPostSelection(viewerId: ViewerId) {
   };
 }
 
-export function toPaidPost(
-  context: AppContext,
-  row: SelectResultFields<ReturnType<typeof buildPaidPostSelection>>,
-): PaidPost {
+export type PaidPostRow = SelectResultFields<ReturnType<typeof buildPaidPostSelection>>;
+
+export function toPaidPost(context: AppContext, row: PaidPostRow): PaidPost {
   const images = row.images?.map((mediaRow) => toMediaAsset(context, mediaRow)) ?? null;
   return {
     ...row,
