@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { DateTime } from 'luxon';
 import type { AppContext } from '../src/context.js';
 import { presenceIntervals } from '../src/db/schema/rooms.js';
 import { runTransaction } from '../src/db/transaction.js';
@@ -11,7 +10,7 @@ import { saveMeetup } from '../src/features/meetups/service.js';
 import { replaceScheduleEntry } from '../src/features/schedule/service.js';
 import { openEventRoom, scheduleEventSync, syncEvent } from '../src/features/seats/lifecycle.js';
 import { lockEvent, updateEvent } from '../src/features/seats/records.js';
-import { getEndAt } from '../src/features/seats/timing.js';
+import { formatLocalTime, getEndAt } from '../src/features/seats/timing.js';
 import { addMilliseconds, DAY_MS } from '../src/lib/time.js';
 
 const getDefaultStartAt = () => addMilliseconds(new Date(), 3 * DAY_MS);
@@ -36,9 +35,7 @@ export function buildMeetupInput(
   mode: 'online' | 'offline',
   { startAt = getDefaultStartAt(), capacity = 12, timeZone = 'America/Chicago' } = {},
 ): MeetupInput {
-  const localStartAt = DateTime.fromJSDate(startAt, { zone: timeZone }).toFormat(
-    "yyyy-MM-dd'T'HH:mm",
-  );
+  const localStartAt = formatLocalTime(startAt, timeZone);
   const venue = { name: 'The Harbor Room', address: '214 Canal Street, Chicago', timeZone };
   return {
     title: 'Coffee before the soundcheck',

@@ -8,10 +8,10 @@ import { listAudienceIds } from './audience.js';
 import type { SeedStep } from './types.js';
 
 const PRODUCTS = [
-  { productKind: 'call', title: '10-minute call', amountCents: 8999, provider: 'app_store' },
+  { productKind: 'call', title: '10 min', amountCents: 8999, provider: 'app_store' },
   {
     productKind: 'greeting',
-    title: 'Birthday greeting',
+    title: '',
     amountCents: 5999,
     provider: 'google_play',
   },
@@ -21,7 +21,7 @@ const PRODUCTS = [
     amountCents: 6500,
     provider: 'card',
   },
-  { productKind: 'call', title: '5-minute call', amountCents: 4999, provider: 'google_play' },
+  { productKind: 'call', title: '5 min', amountCents: 4999, provider: 'google_play' },
   {
     productKind: 'post',
     title: 'Ten minutes before the show',
@@ -30,11 +30,11 @@ const PRODUCTS = [
   },
   {
     productKind: 'greeting',
-    title: 'Anniversary greeting',
+    title: '',
     amountCents: 5999,
     provider: 'app_store',
   },
-  { productKind: 'qa', title: '3 questions', amountCents: 1499, provider: 'app_store' },
+  { productKind: 'qa', title: '× 3', amountCents: 1499, provider: 'app_store' },
 ] as const;
 
 /** Sales on each of the last seven days, today first. Earlier days repeat it at a lower volume. */

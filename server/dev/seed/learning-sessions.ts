@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../src/context.js';
+import { certificates } from '../../src/db/schema/learning-sessions.js';
 import { purchases } from '../../src/db/schema/ledger.js';
 import { notifications } from '../../src/db/schema/notifications.js';
 import { presenceIntervals } from '../../src/db/schema/rooms.js';
@@ -8,6 +9,7 @@ import type { LearningSessionInput } from '../../src/features/learning-sessions/
 import { openEventRoom } from '../../src/features/seats/lifecycle.js';
 import { getEventPath } from '../../src/features/seats/notifications.js';
 import { getEvent, listSeats } from '../../src/features/seats/records.js';
+import { getEndAt } from '../../src/features/seats/timing.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/lib/time.js';
 import { createLearningSession, moveEvent } from '../event-factories.js';
 import { createPurchase } from '../factories.js';
@@ -177,14 +179,13 @@ async function seedSession(context: AppContext, people: People, demo: DemoSessio
   for (const fan of demo.fans) await createPurchase(context, people.fans[fan], 'session', id);
   await sellAudienceSeats(context, id, demo.audienceCount);
   if (isPast) await holdSession(context, id, await findFreeStartAt(context, starId, demo));
-  if (demo.passedFans) {
-    await passLearners(
-      context,
-      starId,
-      id,
-      demo.passedFans.map((fan) => people.fans[fan]),
-    );
-  }
+  if (!demo.passedFans) return;
+  await passLearners(context, starId, id, demo.passedFans.map((fan) => people.fans[fan]));
+  const seatIds = (await listSeats(context, id)).map((seat) => seat.id);
+  await context.db
+    .update(certificates)
+    .set({ issuedAt: getEndAt(await getEvent(context, id)) })
+    .where(inArray(certificates.seatId, seatIds));
 }
 
 export const seedLearningSessions: SeedStep = async (context, people) => {

@@ -38,7 +38,7 @@ function EarningCard({ earning }: { earning: Earning }) {
         <IconTile icon={SOURCE_ICONS[source]} />
         <VStack isFlexible>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {[t(`sale.${source}`), title].filter(Boolean).join(' · ')}
+            {[t(`sale.${source}`), title].filter(Boolean).join(source === 'qa' ? ' ' : ' · ')}
           </AppText>
           <AppText variant="caption" color="textTertiary">
             {`${formatDay(createdAt)}, ${formatTime(createdAt)}`}

@@ -7,7 +7,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFieldOptions } from '@/components/useFieldOptions';
-import { renderEventCard } from './components/EventCard';
+import { EVENT_LIST_SKELETON, renderEventCard } from './components/EventCard';
 import { EVENT_KINDS } from './eventKinds';
 import { useHostedEvents } from './hooks/useEvents';
 
@@ -54,7 +54,7 @@ function EventListScreen({ kind }: { kind: HostedEventKind }) {
       <PagedList
         query={query}
         renderItem={renderEventCard}
-        skeleton={{ heights: [188, 188, 188] }}
+        skeleton={EVENT_LIST_SKELETON}
         empty={{
           icon: EVENT_KINDS[kind].icon,
           title: tab === 'upcoming' ? t(`${kind}.noneScheduled`) : t(`empty.${tab}Title`),

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { renderEventCard } from './components/EventCard';
+import { EVENT_LIST_SKELETON, renderEventCard } from './components/EventCard';
 import { EVENT_KINDS } from './eventKinds';
 import { useHostedEvents } from './hooks/useEvents';
 
@@ -38,7 +38,7 @@ function OwnEventsScreen({ kind }: { kind: HostedEventKind }) {
       <PagedList
         query={useHostedEvents({ kind, period, scope: 'hosted' })}
         renderItem={renderEventCard}
-        skeleton={{ heights: [188, 188, 188] }}
+        skeleton={EVENT_LIST_SKELETON}
         empty={{
           icon,
           title: period === 'past' ? t('empty.pastTitle') : t(`${kind}.noneScheduled`),

@@ -45,15 +45,6 @@ export type MeetupInput = z.infer<typeof meetupInputSchema>;
 export const meetupSchema = z
   .object({
     ...hostedEventSchema.shape,
-    venue: z
-      .object({
-        name: z.string(),
-        address: z.string(),
-        timeZone: z.string(),
-        localStartAt: z.string(),
-      })
-      .meta({ id: 'MeetupVenue' })
-      .nullable(),
     /** The viewer's own. */
     ticket: z
       .object({ code: z.string(), checkedInAt: z.date().nullable() })

@@ -10,10 +10,8 @@ import { AppError } from '../../http/errors.js';
 import { formatCode } from '../seats/codes.js';
 import { getHostedEvent } from '../seats/queries.js';
 import { assertEventUnsold, saveEvent } from '../seats/save-event.js';
-import type { HostedEventRow } from '../seats/timing.js';
+import { formatLocalTime, type HostedEventRow } from '../seats/timing.js';
 import type { MeetupInput, meetupSchema } from './schemas.js';
-
-const LOCAL_TIME_FORMAT = "yyyy-MM-dd'T'HH:mm";
 
 type Venue = Omit<typeof meetupVenues.$inferSelect, 'meetupId'>;
 
@@ -28,28 +26,18 @@ export async function findVenue({ db }: AppContext, meetupId: string): Promise<V
   return venue;
 }
 
-const formatLocalTime = (time: Date, zone: string) =>
-  DateTime.fromJSDate(time, { zone }).toFormat(LOCAL_TIME_FORMAT);
-
 export async function getMeetup(
   context: AppContext,
   viewerId: string,
   meetupId: string,
 ): Promise<z.infer<typeof meetupSchema>> {
   const event = await getHostedEvent(context, viewerId, 'meetup', meetupId);
-  const venue = await findVenue(context, meetupId);
   const [ticket] = await context.db
     .select({ code: tickets.code, checkedInAt: tickets.checkedInAt })
     .from(tickets)
     .innerJoin(seats, eq(seats.id, tickets.seatId))
     .where(and(eq(seats.eventId, meetupId), eq(seats.userId, viewerId)));
-  return {
-    ...event,
-    venue: venue
-      ? { ...venue, localStartAt: formatLocalTime(event.startAt, venue.timeZone) }
-      : null,
-    ticket: ticket ? { ...ticket, code: formatCode(ticket.code) } : null,
-  };
+  return { ...event, ticket: ticket ? { ...ticket, code: formatCode(ticket.code) } : null };
 }
 
 function resolveStartAt(terms: MeetupInput['terms']): Date {

@@ -13,7 +13,7 @@ import { selectUserSummary } from '../users/summary.js';
 import { buildVisibilityFilter } from '../visibility/filter.js';
 import { getEvent, requireHostOrStaff } from './records.js';
 import type { HostedEvent, hostedEventQuerySchema } from './schemas.js';
-import { getEndAt, getRoomOpensAt, type HostedEventRow } from './timing.js';
+import { formatLocalTime, getEndAt, getRoomOpensAt, type HostedEventRow } from './timing.js';
 
 const buildHasSeat = (viewerId: string) =>
   sql<boolean>`${hostedEvents.id} in (select event_id from seats where user_id = ${viewerId})`;
@@ -40,7 +40,7 @@ function selectEvents({ db }: AppContext, viewerId: string) {
       field: starProfiles.field,
       occupation: starProfiles.occupation,
       cover: selectMediaRow(hostedEvents.coverMediaId),
-      venueName: meetupVenues.name,
+      venue: meetupVenues,
       hasSeat: buildHasSeat(viewerId),
       hasReservation: sql<boolean>`exists (
         select from purchase_intents
@@ -56,12 +56,13 @@ type SelectedEvent = Awaited<ReturnType<typeof selectEvents>>[number];
 
 function toHostedEvent(
   context: AppContext,
-  { event, cover, hasReservation, ...row }: SelectedEvent,
+  { event, cover, venue, hasReservation, ...row }: SelectedEvent,
 ) {
   return {
     ...event,
     ...row,
     cover: cover && toMediaAsset(context, cover),
+    venue: venue && { ...venue, localStartAt: formatLocalTime(event.startAt, venue.timeZone) },
     endAt: getEndAt(event),
     roomOpensAt: event.mode === 'online' ? getRoomOpensAt(event) : null,
     availableCount: event.capacity - event.takenCount + Number(hasReservation),

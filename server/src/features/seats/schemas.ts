@@ -23,6 +23,16 @@ export const eventInputShape = {
   ...holdableTextShape,
 };
 
+const venueSchema = z
+  .object({
+    name: z.string(),
+    address: z.string(),
+    timeZone: z.string(),
+    /** The wall-clock time at the venue, such as `2027-03-14T18:30`. */
+    localStartAt: z.string(),
+  })
+  .meta({ id: 'Venue' });
+
 export const hostedEventSchema = z
   .object({
     id: z.string(),
@@ -34,7 +44,7 @@ export const hostedEventSchema = z
     title: z.string(),
     description: z.string(),
     cover: mediaAssetSchema.nullable(),
-    venueName: z.string().nullable(),
+    venue: venueSchema.nullable(),
     visibility: visibilitySchema,
     status: z.enum(HOSTED_EVENT_STATUSES),
     cancellationCause: z.enum(CANCELLATION_CAUSES).nullable(),

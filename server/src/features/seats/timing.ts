@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import type { hostedEvents } from '../../db/schema/seats.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
 
@@ -20,6 +21,9 @@ export const getEndAt = (event: EventTimes) =>
 /** How long a host must be connected to be paid, and a learner to earn a certificate. */
 export const getRequiredSeconds = (event: EventTimes) =>
   (event.durationMin * 60 * REQUIRED_PRESENCE_PERCENT) / 100;
+
+export const formatLocalTime = (time: Date, zone: string) =>
+  DateTime.fromJSDate(time, { zone }).toFormat("yyyy-MM-dd'T'HH:mm");
 
 export const isEventFinished = ({ status }: Pick<HostedEventRow, 'status'>) =>
   status === 'ended' || status === 'cancelled';

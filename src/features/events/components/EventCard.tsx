@@ -15,6 +15,9 @@ import { useAccount } from '@/stores/authStore';
 import { getEventImageUrl, getEventPath, isEventFinished } from '../eventKinds';
 
 const FEW_SEATS_COUNT = 10;
+const EVENT_CARD_HEIGHT = 224;
+
+export const EVENT_LIST_SKELETON = { heights: [EVENT_CARD_HEIGHT, EVENT_CARD_HEIGHT] };
 
 function AvailabilityPill({ event }: { event: HostedEvent }) {
   const { t } = useTranslation('events');
@@ -58,21 +61,21 @@ export function EventCard({ event, style }: { event: HostedEvent; style?: StyleP
     <CoverCard
       imageUrl={getEventImageUrl(event)}
       blurhash={event.cover?.blurhash}
-      height={188}
+      height={EVENT_CARD_HEIGHT}
       header={header}
       style={style}
       onPress={() => router.push(getEventPath(event))}
     >
       <HStack align="flex-end">
         <VStack gap={2} isFlexible>
-          <AppText variant="label" color="warning">
-            {formatDateTime(event.startAt)}
-          </AppText>
           <AppText variant="title3" numberOfLines={2}>
             {event.title}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {`${event.star.displayName} · ${event.venueName ?? t('minutes', { count: event.durationMin })}`}
+            {`${event.star.displayName} · ${event.venue?.name ?? t('minutes', { count: event.durationMin })}`}
+          </AppText>
+          <AppText variant="label" color="warning">
+            {formatDateTime(event.venue?.localStartAt ?? event.startAt)}
           </AppText>
         </VStack>
         {!isEventFinished(event) &&

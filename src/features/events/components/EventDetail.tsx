@@ -7,6 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { HostedEvent } from '@/api/generated/api.schemas';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Divider } from '@/components/ui/Card';
 import { FactColumns } from '@/components/ui/Facts';
@@ -22,18 +23,13 @@ import { RefundTerms } from '@/features/payments/components/RefundTerms';
 import { formatTime, formatWeekday } from '@/lib/format';
 import { shareLink } from '@/lib/shareLink';
 import { getEventImageUrl, getEventPath, getEventType, isEventFinished } from '../eventKinds';
-import {
-  isSeatRefundable,
-  useEventMenu,
-  useEventRole,
-  type DetailedEvent,
-} from '../hooks/useEventMenu';
+import { isSeatRefundable, useEventMenu, useEventRole } from '../hooks/useEventMenu';
 import { eventKeys } from '../hooks/useEvents';
 import { EventActionBar } from './EventActionBar';
 import { EventNotice } from './EventNotice';
 import { SeatMeter } from './SeatMeter';
 
-export function useEventFacts({ startAt, durationMin, venue }: DetailedEvent) {
+export function useEventFacts({ startAt, durationMin, venue }: HostedEvent) {
   const { t } = useTranslation('events');
   const shownTime = venue?.localStartAt ?? startAt;
   return [
@@ -43,7 +39,7 @@ export function useEventFacts({ startAt, durationMin, venue }: DetailedEvent) {
   ];
 }
 
-function BookingTerms({ event }: { event: DetailedEvent }) {
+function BookingTerms({ event }: { event: HostedEvent }) {
   const { t } = useTranslation('events');
   return (
     <VStack gap={8}>
@@ -57,7 +53,7 @@ function BookingTerms({ event }: { event: DetailedEvent }) {
 }
 
 interface EventDetailProps {
-  event: DetailedEvent;
+  event: HostedEvent;
   /** Below the star's name. */
   starCaption: string;
   /** In place of `EventNotice`. */

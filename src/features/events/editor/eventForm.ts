@@ -7,7 +7,6 @@ import {
   type HostedEvent,
   type LearningSession,
   type LearningSessionInput,
-  type Meetup,
   type MeetupInput,
 } from '@/api/generated/api.schemas';
 import { toPriceTier } from '@/features/payments/components/PriceTierField';
@@ -20,8 +19,7 @@ const MAX_OBJECTIVE_COUNT = 6;
 const MAX_OBJECTIVE_LENGTH = 100;
 const CARD_PRICE_RANGE = { minCents: 100, maxCents: 10_000_000 };
 
-export type EditedEvent = HostedEvent &
-  Partial<Pick<LearningSession, 'objectives'> & Pick<Meetup, 'venue'>>;
+export type EditedEvent = HostedEvent & Partial<Pick<LearningSession, 'objectives'>>;
 
 const valuesSchema = z.object({
   type: z.enum(['session', 'online', 'offline']),

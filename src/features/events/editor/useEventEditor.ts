@@ -15,7 +15,7 @@ import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { useMediaUploads } from '@/features/media/hooks/useMediaUploads';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
-import { getEventPath } from '../eventKinds';
+import { EVENT_KINDS } from '../eventKinds';
 import { eventKeys } from '../hooks/useEvents';
 import {
   createEventSchema,
@@ -65,7 +65,7 @@ export function useEventEditor(kind: HostedEventKind, event?: EditedEvent) {
         ),
       });
       if (event) navigateBack();
-      else router.replace(getEventPath(savedEvent));
+      else router.dismissTo(`/studio${EVENT_KINDS[kind].path}`);
     },
     // The marked field can be scrolled out of view, so the error is also shown as a toast.
     onError(error) {

@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { showError } from '@/api/errorMessage';
-import type { HostedEvent, MeetupVenue } from '@/api/generated/api.schemas';
+import type { HostedEvent } from '@/api/generated/api.schemas';
 import { cancelHostedEvent, cancelSeat } from '@/api/generated/seats';
 import { useAction } from '@/api/useAction';
 import { openReportSheet } from '@/features/reports/reportStore';
@@ -21,8 +21,6 @@ import { eventKeys } from './useEvents';
 
 const REFUND_NOTICE_MS = 24 * 3600_000;
 
-export type DetailedEvent = HostedEvent & { venue?: MeetupVenue };
-
 export const isSeatRefundable = (event: HostedEvent) =>
   Date.parse(event.startAt) - getServerTime() >= REFUND_NOTICE_MS;
 
@@ -32,13 +30,7 @@ export function useEventRole(event: HostedEvent): 'host' | 'staff' | 'fan' {
   return account.role === 'staff' ? 'staff' : 'fan';
 }
 
-export function useCalendarAction({
-  title,
-  star,
-  startAt,
-  endAt,
-  venue,
-}: DetailedEvent): MenuAction {
+export function useCalendarAction({ title, star, startAt, endAt, venue }: HostedEvent): MenuAction {
   const { t } = useTranslation('events');
   const { addCalendarEvent } = useServices();
   const calendarEvent = {
@@ -102,7 +94,7 @@ function useEventCancellation(event: HostedEvent): MenuAction {
 }
 
 /** Returns the function that opens the menu. */
-export function useEventMenu(event: DetailedEvent): () => void {
+export function useEventMenu(event: HostedEvent): () => void {
   const { t } = useTranslation(['events', 'common']);
   const role = useEventRole(event);
   const calendarAction = useCalendarAction(event);
