@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { QuizStreak } from '@/api/generated/api.schemas';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +12,8 @@ import { colors, radii } from '@/constants/theme';
 import { useScoreVisibility } from '../hooks/useResultVisibility';
 
 const MARK_COUNT = 6;
+/** On a narrower screen, or with larger text, the marks would squeeze the title. */
+const MIN_WIDTH_WITH_MARKS = 360;
 
 function StreakMarks({ filledCount }: { filledCount: number }) {
   return (
@@ -28,6 +30,8 @@ function StreakMarks({ filledCount }: { filledCount: number }) {
 export function StreakCard({ streak, onPress }: { streak: QuizStreak; onPress?: () => void }) {
   const { t } = useTranslation('quizzes');
   const { isHidden, revealScores } = useScoreVisibility();
+  const { width, fontScale } = useWindowDimensions();
+  const hasMarks = !isHidden && streak.current > 0 && width / fontScale >= MIN_WIDTH_WITH_MARKS;
   const title =
     streak.current > 0 ? t('streak.current', { count: streak.current }) : t('streak.none');
   const subtitle = streak.best > 0 ? t('streak.best', { count: streak.best }) : t('streak.hint');
@@ -40,7 +44,7 @@ export function StreakCard({ streak, onPress }: { streak: QuizStreak; onPress?: 
           {isHidden ? t('hidden.tapToShow') : subtitle}
         </AppText>
       </VStack>
-      {!isHidden && <StreakMarks filledCount={streak.current} />}
+      {hasMarks && <StreakMarks filledCount={streak.current} />}
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { QuizPeriodKind } from '@/api/generated/api.schemas';
-import { Chip, HorizontalScroll, type Choice } from '@/components/ui/Chip';
+import { Chip, ChipGroup, HorizontalScroll, type Choice } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VStack } from '@/components/ui/Stack';
@@ -21,6 +22,8 @@ import { StandingBar } from './StandingBar';
 type Segment = QuizPeriodKind | 'quiz' | 'groups';
 
 const PERIODS = ['week', 'season', 'all_time'] as const;
+/** Below this width per segment its label would be cut off, so the segments scroll as chips. */
+const MIN_SEGMENT_WIDTH = 76;
 
 /** `undefined` stands for the table of all groups. */
 function GroupPicker({
@@ -72,6 +75,10 @@ export function LeaderboardScreen() {
     ...periodOptions,
     { value: 'groups', label: t('leaderboard.groups') },
   ];
+  const Segments =
+    useWindowDimensions().width / segments.length < MIN_SEGMENT_WIDTH
+      ? ChipGroup
+      : SegmentedControl;
   const isGroupSegment = segment === 'groups';
   const isGroupTable = isGroupSegment && groupId === undefined;
   const boardParams =
@@ -119,7 +126,7 @@ export function LeaderboardScreen() {
       headerRight={<RulesButton />}
       toolbar={
         isHidden ? undefined : (
-          <SegmentedControl options={segments} value={segment} onChange={selectSegment} />
+          <Segments options={segments} value={segment} onChange={selectSegment} />
         )
       }
       footer={isHidden || isGroupTable ? undefined : <StandingBar params={boardParams} />}
