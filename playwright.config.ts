@@ -8,6 +8,15 @@ const executablePath =
     .toString()
     .trim();
 
+const buildLaunchOptions = ({ cameraFrameRate }: { cameraFrameRate: number }) => ({
+  executablePath,
+  args: [
+    `--use-fake-device-for-media-stream=fps=${cameraFrameRate}`,
+    '--autoplay-policy=no-user-gesture-required',
+    '--disable-gpu',
+  ],
+});
+
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -17,19 +26,18 @@ export default defineConfig({
     ...CONTEXT_OPTIONS,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath,
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--autoplay-policy=no-user-gesture-required',
-        '--disable-gpu',
-      ],
-    },
+    // Software encoding and drawing of video is most of the cost of a test with a room.
+    launchOptions: buildLaunchOptions({ cameraFrameRate: 5 }),
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.ts' },
-    { name: 'bench', testDir: 'e2e/janus', testMatch: '*.bench.ts' },
+    {
+      name: 'bench',
+      testDir: 'e2e/janus',
+      testMatch: '*.bench.ts',
+      use: { launchOptions: buildLaunchOptions({ cameraFrameRate: 24 }) },
+    },
   ],
   webServer: [
     {

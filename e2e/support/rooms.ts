@@ -10,8 +10,11 @@ export const getRemoteVideo = (page: Page) => page.getByTestId('remote-video').f
 /** Resolves with the time of the last of `frameCount` further decoded frames of remote video. */
 export function waitForRemoteFrames(page: Page, frameCount = MIN_FRAME_COUNT): Promise<number> {
   return page.evaluate(async (count) => {
+    const deadline = Date.now() + 30_000;
     let remainingCount = count;
     while (remainingCount > 0) {
+      if (Date.now() > deadline)
+        throw new Error(`${remainingCount} of ${count} frames did not arrive`);
       // The element is replaced when the other side rejoins, so each wait on it is bounded.
       const video = document.querySelector<HTMLVideoElement>('[data-testid="remote-video"]');
       const hasFrame = await new Promise((resolve) => {
@@ -71,17 +74,21 @@ export async function showPortraitOnCamera(page: Page, portrait: string): Promis
   }, imageUrl);
 }
 
-/** Drops every WebRTC packet of the page without telling it, as a failing network does. */
-export async function createPacketLossSwitch(page: Page) {
+/** `offline`: the device knows that it has no network. `silent`: media packets just vanish. */
+export type Outage = 'offline' | 'silent';
+
+/** Chromium emulates a network only for connections opened after this call. */
+export async function createNetworkSwitch(page: Page) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  const setLoss = (packetLoss: number) =>
+  const setOutage = (outage?: Outage) =>
     session.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 0,
+      offline: outage === 'offline',
+      packetLoss: outage ? 100 : 0,
+      latency: 1,
       downloadThroughput: -1,
       uploadThroughput: -1,
-      packetLoss,
     });
-  return { setLoss };
+  await session.send('Network.enable');
+  await setOutage();
+  return { setOutage, detach: () => session.detach() };
 }
