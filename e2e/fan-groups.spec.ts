@@ -85,8 +85,9 @@ test('a debate runs from scheduling through arguments and a live vote to the rec
 
   const { page } = await devices.open(
     await createAccount('staff', 'Eve Stone'),
-    '/console/group-activity',
+    '/console/group-activities',
   );
+  await tapButton(page, 'New contest');
   await fillField(page, 'Question or title', 'Vinyl or streaming?');
   for (const [label, starName] of [
     ['First group', 'Wren'],
@@ -102,8 +103,9 @@ test('a debate runs from scheduling through arguments and a live vote to the rec
   await fillField(page, 'The first group argues for', 'Vinyl');
   await fillField(page, 'The second group argues for', 'Streaming');
   await tapButton(page, 'Schedule it');
-  await page.waitForURL(/group-activities/);
-  const path = new URL(page.url()).pathname;
+  await expect(getButton(page, 'Schedule it')).toBeHidden();
+  const { items } = await memberA.api.get(`/group-activities?period=current&groupId=${starA.id}`);
+  const path = `/group-activities/${items[0].id}`;
 
   const rival = await devices.open(memberB, path);
   const voter = await devices.open(memberA, `/groups/${starA.id}`);
@@ -117,6 +119,7 @@ test('a debate runs from scheduling through arguments and a live vote to the rec
 
   await voter.page.getByRole('tab', { name: 'Vinyl' }).click();
   await tapButton(voter.page, 'Cast my vote');
+  await tapButton(voter.page, 'Yes, vote');
   await expect(getText(rival.page, '100%')).toBeVisible();
   await expect(getButton(voter.page, 'Cast my vote')).toBeHidden();
 

@@ -53,7 +53,7 @@ test('ads', async ({ devices }) => {
     await fan.page.mouse.wheel(0, 500);
     await expect(ad).toBeAttached({ timeout: 500 });
   }).toPass({ intervals: [100] });
-  await ad.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await fan.page.mouse.wheel(0, ((await ad.boundingBox())?.y ?? 0) - 240);
   await captureScreen(fan.page, 'ads/feed');
 
   const { page } = await devices.open('staff@footlight.test', '/console/ads');

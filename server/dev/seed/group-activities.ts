@@ -37,7 +37,7 @@ const ACTIVITIES: DemoActivity[] = [
     ],
   },
   {
-    title: 'The Sunday table cook-off',
+    title: 'The Sunday cook-off',
     description: 'Post a photo of what you cooked this weekend. Burnt edges welcome.',
     sides: [
       ['paolo', 1211],

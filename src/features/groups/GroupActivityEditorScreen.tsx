@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
@@ -125,8 +125,7 @@ function ActivityEditor({ activity }: { activity?: GroupActivity }) {
 
   function closeEditor() {
     markSaved();
-    if (activity) navigateBack();
-    else router.replace(`/group-activities/${activityId}`);
+    navigateBack();
   }
 
   const saving = useAction(

@@ -38,7 +38,7 @@ import {
 import { groupKeys } from './hooks/useGroups';
 import { canPost, getGroupName, getSideName, isModerator } from './labels';
 
-const HERO_IMAGE_HEIGHT = 330;
+const HERO_IMAGE_HEIGHT = 310;
 
 function ActivityHero({ activity }: { activity: GroupActivity }) {
   return (
@@ -89,7 +89,13 @@ function ActivityNotices({ activity }: { activity: GroupActivity }) {
     );
   if (voteText) return <Notice icon={CircleCheck} tone="success" title={voteText} />;
   if (activity.voteEligibility === 'account_too_new')
-    return <Notice icon={Hourglass} title={t('errors.account_too_new')} />;
+    return (
+      <Notice
+        icon={Hourglass}
+        title={t('vote.unavailable')}
+        message={t('errors.account_too_new')}
+      />
+    );
   return null;
 }
 

@@ -20,7 +20,7 @@ export type AuditionStatus = z.infer<typeof statusSchema>;
 
 const entryStatusSchema = z.enum(ENTRY_STATUSES).meta({ id: 'AuditionEntryStatus' });
 
-export const auditionSummarySchema = z
+const auditionSummarySchema = z
   .object({
     id: z.string(),
     field: fieldSchema,

@@ -53,7 +53,7 @@ export const mutePageSchema = createPageSchema(
     .meta({ id: 'GroupMute' }),
 ).meta({ id: 'GroupMutePage' });
 
-export const reactionSchema = z.enum(REACTIONS).meta({ id: 'GroupReaction' });
+const reactionSchema = z.enum(REACTIONS).meta({ id: 'GroupReaction' });
 
 export const reactionCountsSchema = z.array(
   z.object({ reaction: reactionSchema, count: z.number() }).meta({ id: 'GroupReactionCount' }),

@@ -25,7 +25,7 @@ export function AuditionCard({ audition, path }: { audition: AuditionSummary; pa
     <CoverCard
       imageUrl={cover.mediumUrl}
       blurhash={cover.blurhash}
-      height={210}
+      height={230}
       onPress={() => router.push(path)}
       header={
         <HStack isFlexible justify="space-between" wraps>
@@ -34,18 +34,21 @@ export function AuditionCard({ audition, path }: { audition: AuditionSummary; pa
             icon={Timer}
             tone="overlay"
           />
-          {audition.visibility !== 'visible' && (
-            <StatusPill label={t(`common:visibility.${audition.visibility}`)} tone="overlay" />
-          )}
+          <StatusPill
+            label={
+              audition.visibility === 'visible'
+                ? t(`common:fields.${audition.field}`)
+                : t(`common:visibility.${audition.visibility}`)
+            }
+            tone="overlay"
+          />
         </HStack>
       }
     >
-      <AppText variant="label" color="warning">
-        {t(`common:fields.${audition.field}`)} · {t('roundOf', { round: currentRound, roundCount })}
-      </AppText>
       <AppText variant="title2">{audition.title}</AppText>
       <HStack justify="space-between">
         <AppText variant="caption" color="textSecondary">
+          {t('roundOf', { round: currentRound, roundCount })} ·{' '}
           {t('entrantCount', { count: audition.entrantCount })}
         </AppText>
         {entry && (

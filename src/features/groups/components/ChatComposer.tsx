@@ -13,7 +13,7 @@ import { IconText, Notice } from '@/components/ui/Notice';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { useHasPassed } from '@/lib/useServerTime';
 import { useAccount } from '@/stores/authStore';
-import type { Outbox } from '../hooks/useOutbox';
+import { useChatDraft, type Outbox } from '../hooks/useOutbox';
 import { Quote } from './Quote';
 
 function SlowModeNotice({ group, nextSendTime }: { group: FanGroup; nextSendTime: number }) {
@@ -51,6 +51,7 @@ interface ChatComposerProps {
 
 export function ChatComposer({ group, outbox, lastSentAt }: ChatComposerProps) {
   const { t } = useTranslation(['fanGroups', 'common']);
+  const [draft, setDraft] = useChatDraft(group.id);
   const accountMutedUntil = useAccount().mutedUntil;
   const isAccountMuted = !useHasPassed(accountMutedUntil ?? 0);
   const isGroupMuted = !useHasPassed(group.mutedUntil ?? 0);
@@ -88,8 +89,8 @@ export function ChatComposer({ group, outbox, lastSentAt }: ChatComposerProps) {
   return (
     <MessageComposer
       label={t('chat.placeholder')}
-      value={outbox.draft}
-      onChangeText={outbox.setDraft}
+      value={draft}
+      onChangeText={setDraft}
       onSend={outbox.sendDraft}
       isSending={isWaiting}
       header={

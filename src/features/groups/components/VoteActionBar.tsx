@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { GroupActivity } from '@/api/generated/api.schemas';
 import { castGroupVote } from '@/api/generated/group-activities';
 import { useAction } from '@/api/useAction';
@@ -11,43 +12,58 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { VStack } from '@/components/ui/Stack';
 import { playHaptic } from '@/lib/haptics';
+import { confirmAction } from '@/stores/dialogStore';
 import { groupKeys } from '../hooks/useGroups';
 import { getGroupName, getSideName } from '../labels';
+
+/** Longer side names do not fit beside the button, so the control gets its own row. */
+const MAX_INLINE_NAME_LENGTH = 10;
+const MIN_INLINE_WIDTH = 375;
 
 function VoteForm({ activity }: { activity: GroupActivity }) {
   const { t } = useTranslation('groupActivities');
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const sides = [activity.sideA, activity.sideB];
-  // Nothing is preselected, because a vote is final.
-  const [groupId, setGroupId] = useState<string | null>(null);
-  const voting = useAction(
-    (votedGroupId: string) => castGroupVote(activity.id, { groupId: votedGroupId }),
-    {
-      invalidates: [groupKeys.activities()],
-      onSuccess(updatedActivity) {
-        playHaptic('success');
-        queryClient.setQueryData(groupKeys.activity(activity.id), updatedActivity);
-      },
+  const { width, fontScale } = useWindowDimensions();
+  const { sideA, sideB } = activity;
+  const [groupId, setGroupId] = useState((sideA.viewerRole === 'member' ? sideA : sideB).group.id);
+  const voting = useAction(() => castGroupVote(activity.id, { groupId }), {
+    invalidates: [groupKeys.activities()],
+    onSuccess(updatedActivity) {
+      playHaptic('success');
+      queryClient.setQueryData(groupKeys.activity(activity.id), updatedActivity);
     },
-  );
+  });
+
+  const name = getSideName(groupId === sideA.group.id ? sideA : sideB);
+  const confirmVote = () =>
+    confirmAction(
+      {
+        title: t('vote.confirmTitle', { name }),
+        message: t('vote.terms'),
+        confirmLabel: t('vote.confirm'),
+      },
+      voting.run,
+    );
+  const options = [sideA, sideB].map((side) => ({
+    value: side.group.id,
+    label: getSideName(side),
+  }));
+  const control = <SegmentedControl options={options} value={groupId} onChange={setGroupId} />;
+  const isInline =
+    width / fontScale >= MIN_INLINE_WIDTH &&
+    options.every(({ label }) => label.length <= MAX_INLINE_NAME_LENGTH);
   return (
-    <ActionBar
-      header={
-        <SegmentedControl
-          options={sides.map((side) => ({ value: side.group.id, label: getSideName(side) }))}
-          value={groupId}
-          onChange={setGroupId}
-        />
-      }
-    >
+    <ActionBar header={!isInline && control}>
+      {isInline && <VStack isFlexible>{control}</VStack>}
       <Button
-        label={t(groupId === null ? 'vote.choose' : 'vote.action')}
-        isFlexible
-        isDisabled={groupId === null || !isOnline}
+        label={t('vote.action')}
+        isFlexible={!isInline}
+        isDisabled={!isOnline}
         isLoading={voting.isPending}
-        onPress={() => groupId !== null && voting.run(groupId)}
+        onPress={confirmVote}
       />
     </ActionBar>
   );

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ApiError, hasErrorCode } from '@/api/ApiError';
 import { showError } from '@/api/errorMessage';
 import type { GroupMessage } from '@/api/generated/api.schemas';
@@ -9,15 +9,30 @@ import { sendCheckedRequest, type TextOptions } from '@/api/useAction';
 import { getServerTime } from '@/lib/serverTime';
 import { useAccount } from '@/stores/authStore';
 import { createUserStore } from '@/stores/createUserStore';
-import { useDraft } from '@/stores/draftStore';
 import { createMessageCache } from './messageCache';
 
 type UnsentMessage = GroupMessage & { groupId: string };
 
-/** Holds a message until the server has it, so that neither a failure nor a restart loses it. */
-const useOutboxStore = createUserStore<{ messages: UnsentMessage[] }>('groupOutbox', {
-  messages: [],
-});
+interface OutboxState {
+  /** Kept until the server has them, so that neither a failure nor a restart loses one. */
+  messages: UnsentMessage[];
+  /** By group id. A request that outlives its render reads the present draft from here. */
+  drafts: Record<string, string>;
+}
+
+const useOutboxStore = createUserStore<OutboxState>('groupOutbox', { messages: [], drafts: {} });
+
+const getDraft = (groupId: string) => useOutboxStore.getState().drafts[groupId] ?? '';
+
+function setDraft(groupId: string, text: string): void {
+  useOutboxStore.setState(({ drafts }) => ({ drafts: { ...drafts, [groupId]: text } }));
+}
+
+/** Apart from `useOutbox`, so that typing does not render the message list. */
+export function useChatDraft(groupId: string): [string, (text: string) => void] {
+  const draft = useOutboxStore((state) => state.drafts[groupId] ?? '');
+  return [draft, (text) => setDraft(groupId, text)];
+}
 
 function discardMessage(messageId: string): void {
   useOutboxStore.setState(({ messages }) => ({
@@ -35,36 +50,29 @@ const isRefusal = (error: unknown): error is ApiError =>
 
 export type Outbox = ReturnType<typeof useOutbox>;
 
-/** The draft, and the messages that are being sent or have failed. Nothing is resent unasked. */
+/** The reply target, and the messages that are being sent or have failed. Nothing is resent unasked. */
 export function useOutbox(groupId: string) {
   const sender = useAccount();
   const cache = createMessageCache(useQueryClient(), groupId);
   const storedMessages = useOutboxStore((state) => state.messages);
   const [sendingIds, setSendingIds] = useState<string[]>([]);
   const [replyTarget, setReplyTarget] = useState<GroupMessage | null>(null);
-  const [draft, setStoredDraft] = useDraft(`group:${groupId}`);
-  // A request outlives the render that started it, and needs the text of that later moment.
-  const latestDraft = useRef(draft);
-  useEffect(() => {
-    latestDraft.current = draft;
-  }, [draft]);
 
   function setComposer(text: string, original: GroupMessage | null) {
-    latestDraft.current = text;
-    setStoredDraft(text);
+    setDraft(groupId, text);
     setReplyTarget(original);
   }
 
   /** A refused message returns to the input, unless something new has been typed there. */
   function restoreDraft({ id, text, replyToId }: GroupMessage) {
-    if (latestDraft.current !== '') return;
+    if (getDraft(groupId) !== '') return;
     discardMessage(id);
     setComposer(text, (replyToId !== null && cache.findMessage(replyToId)) || null);
   }
 
   async function requestSend(message: GroupMessage, textOptions: TextOptions) {
     const { id, text, replyToId } = message;
-    if (latestDraft.current.trim() === text) setComposer('', null);
+    if (getDraft(groupId).trim() === text) setComposer('', null);
     storeMessage({ ...message, groupId });
     setSendingIds((ids) => [...ids, id]);
     try {
@@ -88,7 +96,7 @@ export function useOutbox(groupId: string) {
   }
 
   function sendDraft() {
-    const text = latestDraft.current.trim();
+    const text = getDraft(groupId).trim();
     if (text === '') return;
     sendMessage({
       id: randomUUID(),
@@ -104,8 +112,6 @@ export function useOutbox(groupId: string) {
   }
 
   return {
-    draft,
-    setDraft: (text: string) => setComposer(text, replyTarget),
     replyTarget,
     setReplyTarget,
     unsentMessages: storedMessages.filter((message) => message.groupId === groupId),
