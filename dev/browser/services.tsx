@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { colors } from '@/constants/theme';
 import type { Services } from '@/services/types';
 import { fakeNotifier } from '../fakes/notifier';
 import { BrowserDateInput } from './BrowserDateInput';
@@ -12,6 +13,14 @@ const TOKEN_KEY = 'footlight.token';
 /** Set by the end-to-end tests, whose API runs on another port. */
 const API_PORT_KEY = 'footlight.apiPort';
 const PHONE_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
+
+/** Removes browser defaults that a phone does not have, and stacks views in source order. */
+const PHONE_STYLES = `
+  * { scrollbar-width: none }
+  input, textarea { outline: none }
+  button { text-align: inherit }
+  svg, input, textarea { position: relative }
+  div:has(+ input[role=switch]) { background-color: ${colors.textPrimary} !important }`;
 
 /** A browser's insets are zero, which would hide missing padding. */
 export function PhoneInsets({ children }: PropsWithChildren) {
@@ -29,10 +38,7 @@ function watchConnectivity(listener: (isOnline: boolean) => void) {
 export function createBrowserServices(): Omit<Services, 'billing' | 'cardPayments'> {
   // `BottomSheetTextInput` calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  // A phone draws no focus outline or scroll bar, and stacks every view in source order.
-  const style = document.head.appendChild(document.createElement('style'));
-  style.textContent =
-    'input, textarea { outline: none } * { scrollbar-width: none } button { text-align: inherit } svg, input, textarea { position: relative }';
+  document.head.appendChild(document.createElement('style')).textContent = PHONE_STYLES;
 
   return {
     apiBaseUrl: `http://${location.hostname}:${localStorage.getItem(API_PORT_KEY) ?? 4000}`,

@@ -1,10 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Writes `screenshots/<name>.png` once the screen has no skeleton and has stopped changing. */
-export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
+/** Resolves when the screen has rendered and shows no skeleton. */
+export async function waitForContent(page: Page) {
   await expect(page.getByRole('button').first()).toBeVisible();
-  if (!isLoading)
-    await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
+}
+
+/** Writes `screenshots/<name>.png` once the screen has stopped changing. */
+export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
+  await (isLoading
+    ? expect(page.getByRole('progressbar').first()).toBeVisible()
+    : waitForContent(page));
   await page.waitForFunction(() =>
     Array.from(document.images).every(
       (image) =>

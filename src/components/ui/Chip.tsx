@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@/constants/theme';
 import { playHaptic } from '@/lib/haptics';
@@ -54,9 +54,18 @@ export function Chip({ label, icon: Icon, count, isSelected, onPress }: ChipProp
 }
 
 /** Scrolls sideways to the screen's edges; its parent has the standard gutters. */
-export function HorizontalScroll({ children, gap = 8 }: { children: ReactNode; gap?: number }) {
+export function HorizontalScroll({
+  children,
+  gap = 8,
+  ref,
+}: {
+  children: ReactNode;
+  gap?: number;
+  ref?: Ref<ScrollView>;
+}) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const SCRIM_COLORS = [
   withAlpha(colors.black, 0),
-  withAlpha(colors.black, 0.55),
+  withAlpha(colors.black, 0.7),
   withAlpha(colors.black, 0.92),
 ] as const;
 
@@ -60,13 +60,11 @@ export function CoverCard({
           {[...placeholderText][0]}
         </AppText>
       )}
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={[0.35, 0.66, 1]}
-        style={StyleSheet.absoluteFill}
-      />
       <View style={styles.header}>{header}</View>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <LinearGradient colors={SCRIM_COLORS} locations={[0, 0.45, 1]} style={styles.scrim} />
+        {children}
+      </View>
     </>
   );
   return onPress ? (
@@ -91,6 +89,21 @@ const styles = StyleSheet.create({
   },
   featured: { padding: 16, borderRadius: radii.extraLarge },
   placeholder: { position: 'absolute', top: 36, left: 0, right: 0, fontSize: 72, lineHeight: 84 },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
   content: { gap: 4 },
+  // Sized by the content, so that its first line is legible however tall it is.
+  scrim: {
+    position: 'absolute',
+    top: -52,
+    left: -16,
+    right: -16,
+    bottom: -16,
+    pointerEvents: 'none',
+  },
 });

@@ -9,7 +9,7 @@ const FADE_COLORS = [
   withAlpha(colors.canvas, 0.5),
   withAlpha(colors.canvas, 0),
   withAlpha(colors.canvas, 0),
-  withAlpha(colors.canvas, 0.82),
+  withAlpha(colors.canvas, 0.86),
   colors.canvas,
 ] as const;
 /** Clears the status bar and the header's buttons. */
@@ -37,11 +37,11 @@ export function Hero({ imageUrl, blurhash, height = 360, eyebrow, title, childre
       />
       <LinearGradient
         colors={FADE_COLORS}
-        locations={[0, 0.22, 0.42, 0.78, 1]}
+        locations={[0, 0.22, 0.4, 0.74, 1]}
         style={StyleSheet.absoluteFill}
       />
       {eyebrow !== undefined && (
-        <AppText variant="label" color="warning">
+        <AppText variant="label" color="warning" style={styles.eyebrow}>
           {eyebrow}
         </AppText>
       )}
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 4,
   },
+  // The eyebrow sits where the image is still bright.
+  eyebrow: { textShadowColor: colors.canvas, textShadowRadius: 8 },
   // The inset keeps a rounding error from leaving a line of image below the fade.
   image: { ...StyleSheet.absoluteFill, bottom: 1 },
 });

@@ -24,7 +24,7 @@ function NotificationCard({ notification }: { notification: InboxNotification })
   const { title, body } = getNotificationText(notification);
   const isUnread = notification.readAt === null;
   return (
-    <Card tone={isUnread ? 'accent' : undefined} onPress={() => router.push(notification.path)}>
+    <Card onPress={() => router.push(notification.path)}>
       <HStack gap={12} align="flex-start">
         {notification.actor ? (
           <Avatar user={notification.actor} />

@@ -14,9 +14,11 @@ import { colors, radii, sizes, withAlpha } from '@/constants/theme';
 import { getPostPath, usePostMenu } from '../hooks/usePostMenu';
 
 const SCRIM_COLORS = [
-  withAlpha(colors.black, 0.72),
+  withAlpha(colors.black, 0.8),
+  withAlpha(colors.black, 0.55),
   withAlpha(colors.black, 0),
   withAlpha(colors.black, 0),
+  withAlpha(colors.black, 0.7),
   withAlpha(colors.black, 0.92),
 ] as const;
 
@@ -40,7 +42,7 @@ export function PostCardFrame({ post, subtitle, image, children, footer }: PostC
           <RemoteImage {...image} style={StyleSheet.absoluteFill} />
           <LinearGradient
             colors={SCRIM_COLORS}
-            locations={[0, 0.32, 0.5, 1]}
+            locations={[0, 0.16, 0.36, 0.48, 0.76, 1]}
             style={StyleSheet.absoluteFill}
           />
         </>
