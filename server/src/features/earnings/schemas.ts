@@ -103,7 +103,7 @@ export const dayScheduleSchema = z.array(
       /** Null for a call. */
       title: z.string().nullable(),
       /** The fan of a call. */
-      fan: userSummarySchema.nullable(),
+      fan: userSummarySchema.or(z.null()),
       seatCount: z.number(),
       path: z.string(),
     })

@@ -49,7 +49,7 @@ export const meetupSchema = z
     ticket: z
       .object({ code: z.string(), checkedInAt: z.date().nullable() })
       .meta({ id: 'Ticket' })
-      .nullable(),
+      .or(z.null()),
   })
   .meta({ id: 'Meetup' });
 
