@@ -1147,6 +1147,7 @@ CREATE INDEX "cases_priority_id_index" ON "cases" USING btree ("priority","id") 
 CREATE INDEX "cases_target_id_index" ON "cases" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "cases_author_id_index" ON "cases" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "cases_closed_at_index" ON "cases" USING btree ("closed_at");--> statement-breakpoint
+CREATE INDEX "cases_legal_hold_at_index" ON "cases" USING btree ("legal_hold_at") WHERE "cases"."legal_hold_at" is not null;--> statement-breakpoint
 CREATE INDEX "reports_case_id_index" ON "reports" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "fan_groups_member_count_id_index" ON "fan_groups" USING btree ("member_count","id");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint

@@ -75,6 +75,9 @@ export const cases = pgTable(
     index().on(table.targetId),
     index().on(table.authorId),
     index().on(table.closedAt),
+    index()
+      .on(table.legalHoldAt)
+      .where(sql`${table.legalHoldAt} is not null`),
   ],
 );
 

@@ -9,6 +9,7 @@ import {
   activityContentColumns,
   buildActivitySelection,
   toActivity,
+  type ActivityRow,
 } from '../activities/queries.js';
 import {
   buildPaidPostSelection,

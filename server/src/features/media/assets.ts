@@ -9,6 +9,9 @@ import type { MediaAsset } from './schemas.js';
 
 const URL_LIFETIME_MS = 5 * MINUTE_MS;
 
+/** A file under a legal hold opens only with the scope `evidence`, which a staff case signs. */
+type SignatureScope = 'media' | 'evidence';
+
 export type MediaRow = Pick<
   typeof media.$inferSelect,
   | 'id'
@@ -47,26 +50,31 @@ export function isMediaReleased(row: Pick<MediaRow, 'status' | 'isWithheld'>): b
 }
 
 /** The expiry is rounded down to a minute, so that repeated responses carry the same URL. */
-function createSignedQuery(context: AppContext, mediaId: string): string {
+function createSignedQuery(context: AppContext, scope: SignatureScope, mediaId: string): string {
   const expires = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS + URL_LIFETIME_MS;
-  return `?expires=${expires}&signature=${createSignature(context.config.SIGNING_SECRET, `media:${mediaId}:${expires}`)}`;
+  return `?expires=${expires}&signature=${createSignature(context.config.SIGNING_SECRET, `${scope}:${mediaId}:${expires}`)}`;
 }
 
 export function isSignedQueryValid(
   context: AppContext,
+  scope: SignatureScope,
   mediaId: string,
   { expires = 0, signature = '' },
 ): boolean {
   return (
     expires > Date.now() &&
-    isSignatureValid(context.config.SIGNING_SECRET, `media:${mediaId}:${expires}`, signature)
+    isSignatureValid(context.config.SIGNING_SECRET, `${scope}:${mediaId}:${expires}`, signature)
   );
 }
 
 /** Grants access to the files: call it only for a viewer who may see them. */
-export function toMediaAsset(context: AppContext, row: MediaRow): MediaAsset {
+export function toMediaAsset(
+  context: AppContext,
+  row: MediaRow,
+  scope: SignatureScope = 'media',
+): MediaAsset {
   const isPublic = isMediaReleased(row) && PURPOSE_POLICIES[row.purpose].isPublic;
-  const query = isPublic ? '' : createSignedQuery(context, row.id);
+  const query = isPublic ? '' : createSignedQuery(context, scope, row.id);
   return {
     ...row,
     url: `/media/${row.id}/${row.kind === 'video' ? 'video.mp4' : 'large.jpg'}${query}`,
@@ -82,9 +90,10 @@ export const getLockedPreviewUrl = (mediaId: string) => `/media/${mediaId}/blurr
 export async function loadMediaAssets(
   context: AppContext,
   mediaIds: string[],
+  scope?: SignatureScope,
 ): Promise<MediaAsset[]> {
   const rows = await context.db.select().from(media).where(inArray(media.id, mediaIds));
   return mediaIds
     .flatMap((id) => rows.filter((row) => row.id === id))
-    .map((row) => toMediaAsset(context, row));
+    .map((row) => toMediaAsset(context, row, scope));
 }

@@ -1,8 +1,9 @@
 import { promisify } from 'node:util';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Response } from 'express';
 import type { AppContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/client.js';
+import { cases } from '../../db/schema/cases.js';
 import { media } from '../../db/schema/media.js';
 import { users } from '../../db/schema/users.js';
 import { AppError, requireFound } from '../../http/errors.js';
@@ -42,6 +43,17 @@ export async function getOwnMedia(
   return toMediaAsset(context, requireFound(isAllowed ? row : undefined, `Media ${mediaId}`));
 }
 
+async function isSignatureAccepted(context: AppContext, request: FileRequest): Promise<boolean> {
+  const { mediaId } = request;
+  if (isSignedQueryValid(context, 'evidence', mediaId, request)) return true;
+  if (!isSignedQueryValid(context, 'media', mediaId, request)) return false;
+  const isHoldOnMedia = and(
+    isNotNull(cases.legalHoldAt),
+    sql`${cases.snapshot} -> 'mediaIds' ? ${mediaId}`,
+  );
+  return (await context.db.$count(cases, isHoldOnMedia)) === 0;
+}
+
 export async function sendMediaFile(
   context: AppContext,
   request: FileRequest,
@@ -55,7 +67,7 @@ export async function sendMediaFile(
     isMediaReleased(row) &&
     row.ownerDeletionRequestedAt === null &&
     (PURPOSE_POLICIES[row.purpose].isPublic || isLockedPreview);
-  if (!isPublic && !isSignedQueryValid(context, mediaId, request)) {
+  if (!isPublic && !(await isSignatureAccepted(context, request))) {
     throw new AppError(
       403,
       'forbidden',

@@ -34,12 +34,21 @@ async function getSignals(context: AppContext, text: string, mediaIds: string[])
   };
 }
 
-async function listSurroundingMessages(context: AppContext, targetId: string, content: ContentRecord | undefined) {
+async function listSurroundingMessages(
+  context: AppContext,
+  targetId: string,
+  content: ContentRecord | undefined,
+) {
   const messages = content?.surroundingMessages ?? [];
   const authors = await context.db
     .select({ summary: selectUserSummary(users.id) })
     .from(users)
-    .where(inArray(users.id, messages.map((message) => message.authorId)));
+    .where(
+      inArray(
+        users.id,
+        messages.map((message) => message.authorId),
+      ),
+    );
   const summaries = new Map(authors.map(({ summary }) => [summary.id, summary]));
   const targetIndex = messages.findIndex((message) => message.id === targetId);
   return messages
@@ -79,7 +88,7 @@ export async function getCaseDetail(
     ...(await getCaseReports(context, appeal?.decision.caseId ?? caseId, summary.authorId)),
     text,
     currentText,
-    media: await loadMediaAssets(context, mediaIds),
+    media: await loadMediaAssets(context, mediaIds, 'evidence'),
     visibility: content?.visibility ?? null,
     surroundingMessages: await listSurroundingMessages(context, summary.targetId, content),
     signals: await getSignals(context, currentText ?? text, mediaIds),

@@ -1,7 +1,8 @@
-import { and, eq, inArray, like, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, like, notInArray, or, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { AppContext } from '../../context.js';
 import { buildKeyset, buildPage } from '../../db/pagination.js';
+import { reports } from '../../db/schema/cases.js';
 import { follows, starProfiles } from '../../db/schema/stars.js';
 import { users } from '../../db/schema/users.js';
 import { requireFound } from '../../http/errors.js';
@@ -62,10 +63,15 @@ export async function listStars(
     .select({ id: follows.starId })
     .from(follows)
     .where(eq(follows.fanId, viewerId));
+  const reportedIds = context.db
+    .select({ id: reports.targetId })
+    .from(reports)
+    .where(and(eq(reports.reporterId, viewerId), eq(reports.status, 'open')));
   const rows = await selectStars(context, viewerId, search.rank)
     .where(
       and(
         buildListedFilter(viewerId),
+        notInArray(starProfiles.userId, reportedIds),
         query.field && eq(starProfiles.field, query.field),
         query.isFollowing && inArray(starProfiles.userId, followedStarIds),
         search.filter,

@@ -57,6 +57,17 @@ describe('star search', () => {
     expect(await listNames({ field: 'acting' })).toEqual(['Julián Reyes']);
   });
 
+  it('omits a star whose profile the viewer has reported', async () => {
+    const star = await createStar(server, { displayName: 'Quentin Ash' });
+
+    await fan.api
+      .post('/reports')
+      .send({ targetType: 'profile', targetId: star.id, category: 'scam' })
+      .expect(204);
+
+    expect(await listNames({ search: 'Quentin' })).toEqual([]);
+  });
+
   it('omits an applicant', async () => {
     await createApplicant(server, { displayName: 'Noor Bellamy' });
 
