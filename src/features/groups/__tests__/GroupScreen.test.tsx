@@ -77,7 +77,7 @@ describe('GroupScreen', () => {
 
   it('keeps the draft and sends nothing while offline', async () => {
     await renderChat();
-    await setOnline(false);
+    setOnline(false);
     sendText('Later');
 
     expect(getInput()).toHaveDisplayValue('Later');
@@ -87,9 +87,9 @@ describe('GroupScreen', () => {
   it('removes a withdrawn message and its quote in replies', async () => {
     await renderChat();
     const reply = createMessage({ id: 'message-2', text: 'I am', replyToId: 'message-1' });
-    await emitRealtimeEvent({ type: 'message', channel: CHANNEL, message: reply });
+    emitRealtimeEvent({ type: 'message', channel: CHANNEL, message: reply });
     await waitFor(() => expect(screen.getAllByText('Who is going?')).toHaveLength(2));
-    await emitRealtimeEvent({
+    emitRealtimeEvent({
       type: 'group_message_withdrawn',
       channel: CHANNEL,
       messageId: 'message-1',
