@@ -93,11 +93,6 @@ export async function getRestrictions(user: TestUser) {
   return (await user.api.get('/me/restrictions').expect(200)).body;
 }
 
-export async function listNotificationTypes(user: TestUser): Promise<string[]> {
-  const response = await user.api.get('/notifications').expect(200);
-  return response.body.items.map((item: { type: string }) => item.type);
-}
-
 export async function canSeeActivity(viewer: TestUser, activityId: string): Promise<boolean> {
   return (await viewer.api.get(`/activities/${activityId}`)).ok;
 }
