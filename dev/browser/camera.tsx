@@ -62,6 +62,7 @@ function BrowserCameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
       onPlaying={onReady}
       style={{
         position: 'absolute',
+        inset: 0,
         width: '100%',
         height: '100%',
         objectFit: 'cover',

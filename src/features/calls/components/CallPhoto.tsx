@@ -17,7 +17,7 @@ const PHOTO_FILE = { fileName: 'footlight-call.jpg', mimeType: 'image/jpeg' };
 export function CallPhoto({ photo }: { photo: MediaAsset }) {
   const { t } = useTranslation('calls');
   return (
-    <VStack gap={20} align="center">
+    <VStack gap={16} align="center">
       <RemoteImage
         url={photo.url}
         blurhash={photo.blurhash}
@@ -52,7 +52,7 @@ export function SharePhotoButton({ photo }: { photo: MediaAsset }) {
 
 const styles = StyleSheet.create({
   photo: {
-    width: '92%',
+    width: '88%',
     marginTop: 4,
     borderRadius: radii.large,
     transform: [{ rotate: '-2deg' }],

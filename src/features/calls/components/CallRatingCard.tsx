@@ -16,8 +16,12 @@ import { playHaptic } from '@/lib/haptics';
 import { callKeys } from '../hooks/useCalls';
 
 const SCORES = [1, 2, 3, 4, 5];
-const FAN_TAGS: CallRatingTag[] = ['warm', 'prepared', 'clear_video', 'connection_problems'];
-const STAR_TAGS = FAN_TAGS.filter((tag) => tag !== 'prepared');
+const MIN_POSITIVE_SCORE = 4;
+
+function listOfferedTags(score: number, isFan: boolean): CallRatingTag[] {
+  const videoTag = score >= MIN_POSITIVE_SCORE ? 'clear_video' : 'connection_problems';
+  return isFan ? ['warm', 'prepared', videoTag] : ['warm', videoTag];
+}
 
 /** Every tap is shown at once and saved in order; a failed save reverts to the stored rating. */
 function useRating(booking: CallBookingDetail) {
@@ -46,7 +50,8 @@ export function CallRatingCard({ booking, isFan }: { booking: CallBookingDetail;
 
   function selectScore(nextScore: number) {
     playHaptic('selection');
-    saveRating({ score: nextScore, tags });
+    const offeredTags = listOfferedTags(nextScore, isFan);
+    saveRating({ score: nextScore, tags: tags.filter((tag) => offeredTags.includes(tag)) });
   }
   const toggleTag = (tag: CallRatingTag) =>
     saveRating({
@@ -80,7 +85,7 @@ export function CallRatingCard({ booking, isFan }: { booking: CallBookingDetail;
       </HStack>
       {score > 0 && (
         <HStack justify="center" wraps style={styles.tags}>
-          {(isFan ? FAN_TAGS : STAR_TAGS).map((tag) => (
+          {listOfferedTags(score, isFan).map((tag) => (
             <Chip
               key={tag}
               label={t(`rating.tags.${tag}`)}

@@ -24,8 +24,9 @@ export function useMessageDraft(
   const sending = useAction(
     (messageId: string, textOptions) => sendMessage(messageId, { text, ...textOptions }),
     {
-      onSuccess() {
-        changeText('');
+      onSuccess(_message, messageId) {
+        // Text that was edited during the request is a new draft.
+        if (messageId === storedMessageId) changeText('');
         return queryClient.invalidateQueries({ queryKey: qaKeys.all });
       },
     },
