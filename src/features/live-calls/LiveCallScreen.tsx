@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LiveCall } from '@/api/generated/api.schemas';
 import { QueryScreen, Screen } from '@/components/ui/Screen';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { useRoom } from '@/features/rooms/hooks/useRoom';
@@ -14,6 +15,12 @@ import { useLiveCall, useLobbyAdmission } from './hooks/useLiveCall';
 
 /** Whoever waits in the lobby this close to the start is ready, and loses no second to a tap. */
 const AUTO_READY_MS = 5000;
+/** With both sides ready the stage appears this early, so the first frame waits for no rendering. */
+const STAGE_LEAD_MS = 2000;
+
+function useIsStageDue(call: LiveCall | undefined): boolean {
+  return useHasPassed(call?.endsAt && new Date(call.startAt).getTime() - STAGE_LEAD_MS);
+}
 
 function useReadiness(slotId: string, startAt: string | undefined) {
   const [readySlotId, setReadySlotId] = useState<string>();
@@ -31,6 +38,7 @@ export function LiveCallScreen() {
   const exit = useCallExit(slotId);
   const [isReady, setReadySlotId] = useReadiness(slotId, query.data?.startAt);
   const isLobbyOpen = useHasPassed(query.data?.lobbyOpensAt);
+  const isStageDue = useIsStageDue(query.data);
   const hasStarted = query.data !== undefined && query.data.status !== 'waiting';
   const isOver = exit.status !== undefined || query.data?.status === 'over';
   const admission = useLobbyAdmission(slotId, isLobbyOpen && !isOver);
@@ -60,7 +68,7 @@ export function LiveCallScreen() {
             </Screen>
           );
         }
-        if (room.isForwarding || hasStarted)
+        if (room.isForwarding || hasStarted || isStageDue)
           return <CallStage call={call} room={room} exit={exit} />;
         return (
           <Lobby call={call} room={room} isReady={isReady} onReady={() => setReadySlotId(slotId)} />
