@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Auction } from '@/api/generated/api.schemas';
 import { AppText } from '@/components/ui/AppText';
-import { CoverCard } from '@/components/ui/CoverCard';
+import { Card, Divider } from '@/components/ui/Card';
 import { StatusPill } from '@/components/ui/Pill';
-import { HStack } from '@/components/ui/Stack';
+import { RemoteImage } from '@/components/ui/RemoteImage';
+import { HStack, VStack } from '@/components/ui/Stack';
+import { radii } from '@/constants/theme';
 import { StarLine } from '../components/StarLine';
 import { PhasePill, StandingPill } from './AuctionPills';
 import { AuctionPrice } from './AuctionPrice';
@@ -18,35 +20,41 @@ export function AuctionCard({ auction }: { auction: Auction }) {
   const [cover] = auction.media;
   const { ownHighestBidCents, currentBidCents } = auction;
   return (
-    <CoverCard
-      imageUrl={cover?.mediumUrl}
-      blurhash={cover?.blurhash}
-      height={320}
-      isFeatured
-      onPress={() => router.push(`/auctions/${auction.id}`)}
-      header={
-        <>
-          <PhasePill phase={phase} isOverImage />
-          <StatusPill
-            label={t('bidCount', { count: auction.bidCount })}
-            icon={Gavel}
-            tone="overlay"
-          />
-        </>
-      }
-    >
-      <AppText variant="title2" numberOfLines={2}>
-        {auction.title}
-      </AppText>
-      <HStack justify="space-between" style={styles.byline}>
-        <StarLine star={auction.star} />
-        {phase === 'live' && ownHighestBidCents !== null && (
-          <StandingPill isHighest={ownHighestBidCents === currentBidCents} />
-        )}
+    <Card gap={0} style={styles.card} onPress={() => router.push(`/auctions/${auction.id}`)}>
+      <HStack justify="space-between" align="flex-start" style={styles.cover}>
+        <RemoteImage
+          url={cover?.mediumUrl}
+          blurhash={cover?.blurhash}
+          style={StyleSheet.absoluteFill}
+        />
+        <PhasePill phase={phase} isOverImage />
+        <StatusPill
+          label={t('bidCount', { count: auction.bidCount })}
+          icon={Gavel}
+          tone="overlay"
+        />
       </HStack>
-      <AuctionPrice auction={auction} phase={phase} variant="numberMedium" timerColor="warning" />
-    </CoverCard>
+      <VStack gap={10} style={styles.details}>
+        <VStack gap={4}>
+          <AppText variant="title2" numberOfLines={2}>
+            {auction.title}
+          </AppText>
+          <HStack justify="space-between">
+            <StarLine star={auction.star} />
+            {phase === 'live' && ownHighestBidCents !== null && (
+              <StandingPill isHighest={ownHighestBidCents === currentBidCents} />
+            )}
+          </HStack>
+        </VStack>
+        <Divider />
+        <AuctionPrice auction={auction} phase={phase} variant="numberMedium" timerColor="warning" />
+      </VStack>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ byline: { marginBottom: 6 } });
+const styles = StyleSheet.create({
+  card: { padding: 0, borderRadius: radii.extraLarge },
+  cover: { aspectRatio: 1.35, padding: 14 },
+  details: { padding: 14 },
+});

@@ -22,7 +22,7 @@ export function AuctionPane() {
   return (
     <PagedList
       query={useAuctions({ filter })}
-      skeleton={{ heights: [320, 320] }}
+      skeleton={{ heights: [400, 400] }}
       header={<ChipGroup options={options} value={filter} onChange={setFilter} />}
       renderItem={(auction) => <AuctionCard auction={auction} />}
       empty={{

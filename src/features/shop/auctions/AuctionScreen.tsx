@@ -4,6 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Auction, AuctionDetail, Bid } from '@/api/generated/api.schemas';
 import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Hero';
@@ -25,6 +26,10 @@ import { BidList } from './BidList';
 import { OfferBar, OfferCard } from './OpenOffer';
 import { useAuctionPhase, type AuctionPhase } from './useAuctions';
 import { useLiveAuction } from './useLiveAuction';
+
+const MAX_HERO_HEIGHT = 386;
+/** The price, the highest bid and the bid controls, which must fit below the hero. */
+const BIDDING_AREA_HEIGHT = 390;
 
 function OutcomeNotice({ auction, phase }: { auction: AuctionDetail; phase: AuctionPhase }) {
   const { t } = useTranslation('auctions');
@@ -67,6 +72,7 @@ function AuctionView({ auction, bids, onRefresh }: AuctionViewProps) {
   const phase = useAuctionPhase(auction);
   const addressChoice = useAddressChoice();
   const openOffer = auction.ownOffer?.status === 'open' ? auction.ownOffer : null;
+  const heroHeight = Math.min(MAX_HERO_HEIGHT, useWindowDimensions().height - BIDDING_AREA_HEIGHT);
   const [cover] = auction.media;
   const offerBar = openOffer && <OfferBar offer={openOffer} addressId={addressChoice.addressId} />;
   useOutbidHaptic(auction);
@@ -87,7 +93,7 @@ function AuctionView({ auction, bids, onRefresh }: AuctionViewProps) {
         <Hero
           imageUrl={cover?.mediumUrl}
           blurhash={cover?.blurhash}
-          height={386}
+          height={heroHeight}
           title={auction.title}
         >
           <HStack justify="space-between">

@@ -31,7 +31,13 @@ export function useLiveAuction(auctionId: string) {
   const bidQuery = useBids(auctionId);
   const [liveState, setLiveState] = useState<BiddingState | null>(null);
   const [liveBids, setLiveBids] = useState<Bid[]>([]);
-  const refetch = () => queryClient.invalidateQueries({ queryKey: shopKeys.auction(auctionId) });
+
+  /** Cancels first: a request that began before the channel was joined can lack a bid. */
+  async function refetch() {
+    const filter = { queryKey: shopKeys.auction(auctionId) };
+    await queryClient.cancelQueries(filter);
+    await queryClient.invalidateQueries(filter);
+  }
 
   useChannel(`auction:${auctionId}`, (event) => {
     if (event.type === 'bid') {
