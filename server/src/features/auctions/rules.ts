@@ -1,8 +1,9 @@
-import type { auctions } from '../../db/schema/auctions.js';
+import type { auctions, bids } from '../../db/schema/auctions.js';
 import { AppError } from '../../http/errors.js';
 import { addMilliseconds, MINUTE_MS } from '../../lib/time.js';
 
 export type Auction = typeof auctions.$inferSelect;
+export type Bid = typeof bids.$inferSelect;
 type BidTerms = Pick<Auction, 'currentBidCents' | 'minStepCents' | 'startPriceCents'>;
 
 const EXTENSION_MS = 2 * MINUTE_MS;
@@ -35,7 +36,7 @@ export function assertBidAmount(terms: BidTerms, amountCents: number): void {
   }
 }
 
-export function assertAuctionOpen(auction: Auction, now: Date): void {
+function assertAuctionOpen(auction: Auction, now: Date): void {
   if (auction.pausedAt) {
     throw new AppError(409, 'auction_paused', `Auction ${auction.id} is ${auction.visibility}`);
   }
@@ -49,3 +50,23 @@ export function getEndAfterBid(endsAt: Date, bidAt: Date): Date {
   const remainingMs = endsAt.getTime() - bidAt.getTime();
   return remainingMs <= EXTENSION_MS ? addMilliseconds(endsAt, EXTENSION_MS) : endsAt;
 }
+
+/** Returns the auction after the bid, or throws the reason for refusing it. */
+export function applyBid(auction: Auction, bid: Bid): Auction {
+  assertAuctionOpen(auction, bid.createdAt);
+  assertBidAmount(auction, bid.amountCents);
+  const endsAt = getEndAfterBid(auction.endsAt, bid.createdAt);
+  return {
+    ...auction,
+    endsAt,
+    extensionCount: auction.extensionCount + (endsAt > auction.endsAt ? 1 : 0),
+    bidCount: auction.bidCount + 1,
+    currentBidCents: bid.amountCents,
+    highestBidderId: bid.bidderId,
+  };
+}
+
+export const toBiddingState = (auction: Auction) => ({
+  ...auction,
+  minimumBidCents: getMinimumBidCents(auction),
+});
