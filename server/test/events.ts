@@ -99,8 +99,8 @@ export async function findRoomMember(server: TestServer, event: TestEvent, user:
   return member;
 }
 
-/** Includes reminders that are not due yet. */
-export async function listNotificationTypes(server: TestServer, user: TestUser): Promise<string[]> {
+/** Unlike the inbox, includes reminders that are not due yet. */
+export async function listStoredNotificationTypes(server: TestServer, user: TestUser): Promise<string[]> {
   const rows = await server.db
     .select()
     .from(notifications)

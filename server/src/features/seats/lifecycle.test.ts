@@ -7,7 +7,7 @@ import {
   enterLobby,
   enterRoom,
   findRoomMember,
-  listNotificationTypes,
+  listStoredNotificationTypes,
   recordPresence,
   setClockToMinute,
 } from '../../../test/events.js';
@@ -77,7 +77,7 @@ describe('starting and ending', () => {
     await advanceToMinute(server, event, 15);
 
     expect(await listRefunds(server, purchaseId)).toMatchObject([{ reason: 'not_delivered' }]);
-    expect(await listNotificationTypes(server, fan)).toContain('events.notStarted');
+    expect(await listStoredNotificationTypes(server, fan)).toContain('events.notStarted');
   });
 
   it('does not count a visit to the lobby as the start', async () => {

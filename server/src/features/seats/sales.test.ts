@@ -5,7 +5,7 @@ import {
   createOpenMeetup,
   createOpenSession,
   enterRoom,
-  listNotificationTypes,
+  listStoredNotificationTypes,
   setClockToMinute,
 } from '../../../test/events.js';
 import {
@@ -38,7 +38,7 @@ describe('buying a seat', () => {
   it('schedules a reminder for the day before and for the opening of the room', async () => {
     const { fan } = await createBookedSession(server);
 
-    expect(await listNotificationTypes(server, fan)).toEqual([
+    expect(await listStoredNotificationTypes(server, fan)).toEqual([
       'events.startsTomorrow',
       'events.roomOpen',
     ]);
@@ -125,7 +125,7 @@ describe('cancelling a seat', () => {
 
     expect(await listRefunds(server, purchaseId)).toMatchObject([{ reason: 'cancelled_by_buyer' }]);
     expect(await getSession(fan, event.id)).toMatchObject({ hasSeat: false, availableCount: 40 });
-    expect(await listNotificationTypes(server, fan)).toEqual(['payments.refunded']);
+    expect(await listStoredNotificationTypes(server, fan)).toEqual(['payments.refunded']);
   });
 
   it('pays the star when the notice is shorter', async () => {
@@ -178,7 +178,7 @@ describe('cancelling an event', () => {
 
     expect(await listRefunds(server, purchaseId)).toMatchObject([{ method: 'money' }]);
     expect(await listRefunds(server, applePurchaseId)).toMatchObject([{ method: 'credit' }]);
-    expect((await listNotificationTypes(server, fan)).sort()).toEqual([
+    expect((await listStoredNotificationTypes(server, fan)).sort()).toEqual([
       'events.cancelled',
       'payments.refunded',
     ]);
@@ -190,7 +190,7 @@ describe('cancelling an event', () => {
     await (await createStaff(server)).api.post(`/events/${event.id}/cancellation`).expect(204);
 
     expect(await listRefunds(server, purchaseId)).toMatchObject([{ reason: 'cancelled_by_staff' }]);
-    expect(await listNotificationTypes(server, star)).toContain('events.cancelled');
+    expect(await listStoredNotificationTypes(server, star)).toContain('events.cancelled');
   });
 
   it('refunds a payment that arrives afterwards', async () => {
