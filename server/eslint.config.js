@@ -5,7 +5,18 @@ import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const base = ['users', 'text-check', 'visibility', 'audit', 'schedule'];
-const mechanisms = ['auth', 'ledger', 'media', 'rooms', 'notifications', 'cases', 'addresses', 'shipments', 'seats', 'group-access'];
+const mechanisms = [
+  'auth',
+  'ledger',
+  'media',
+  'rooms',
+  'notifications',
+  'cases',
+  'addresses',
+  'shipments',
+  'seats',
+  'group-access',
+];
 const products = [
   'stars',
   'activities',

@@ -1,7 +1,16 @@
 import 'react-native-gesture-handler/jestSetup';
+import { timeoutManager, type TimeoutProvider } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The cache timer of an offline query runs for two weeks and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+} satisfies TimeoutProvider<NodeJS.Timeout>);
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -26,30 +26,26 @@ export async function createUser(
   const email = overrides.email ?? `${kind}-${id}@footlight.test`;
   const role = kind === 'applicant' ? 'fan' : kind;
   await runTransaction(context, async (context) => {
-    await context.db
-      .insert(users)
-      .values({
-        id,
-        role,
-        displayName,
-        searchName: toSearchName(displayName),
-        birthDate: '1994-05-17',
-        termsAcceptedAt: new Date(),
-        ...overrides,
-        email,
-      });
+    await context.db.insert(users).values({
+      id,
+      role,
+      displayName,
+      searchName: toSearchName(displayName),
+      birthDate: '1994-05-17',
+      termsAcceptedAt: new Date(),
+      ...overrides,
+      email,
+    });
     if (kind !== 'star' && kind !== 'applicant') return;
     const status = kind === 'star' ? 'verified' : 'pending';
-    await context.db
-      .insert(starProfiles)
-      .values({
-        userId: id,
-        status,
-        field: 'music',
-        occupation: 'Singer',
-        bio: 'New songs soon.',
-        ...star,
-      });
+    await context.db.insert(starProfiles).values({
+      userId: id,
+      status,
+      field: 'music',
+      occupation: 'Singer',
+      bio: 'New songs soon.',
+      ...star,
+    });
     if (kind === 'star') await enqueueJob(context, setUpStarJob, { starId: id });
   });
   return { id, email };

@@ -10,7 +10,9 @@ import { createDevRouter } from './routes/index.js';
 import { seedDatabase } from './seed/index.js';
 import { TEST_LOGINS } from './seed/people.js';
 
-const { values: options } = parseArgs({ options: { reset: { type: 'boolean' }, 'database-suffix': { type: 'string' } } });
+const { values: options } = parseArgs({
+  options: { reset: { type: 'boolean' }, 'database-suffix': { type: 'string' } },
+});
 const databaseSuffix = options['database-suffix'];
 const databaseUrl = databaseSuffix ? getSiblingDatabaseUrl(databaseSuffix) : DATABASE_URL;
 

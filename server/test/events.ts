@@ -100,7 +100,10 @@ export async function findRoomMember(server: TestServer, event: TestEvent, user:
 }
 
 /** Unlike the inbox, includes reminders that are not due yet. */
-export async function listStoredNotificationTypes(server: TestServer, user: TestUser): Promise<string[]> {
+export async function listStoredNotificationTypes(
+  server: TestServer,
+  user: TestUser,
+): Promise<string[]> {
   const rows = await server.db
     .select()
     .from(notifications)

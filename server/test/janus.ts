@@ -9,7 +9,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { getListeningPort } from '../src/lib/listening-port.js';
 
-const EXAMPLE_DIRECTORY = fileURLToPath(new URL('../deploy/janus', import.meta.url));
+const EXAMPLE_DIRECTORY = fileURLToPath(new URL('../deploy/janus', import.meta.url).href);
 const START_TIMEOUT_MS = 30_000;
 const RETRY_DELAY_MS = 50;
 

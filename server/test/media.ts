@@ -40,18 +40,16 @@ export async function createMedia(
   overrides: Partial<typeof media.$inferInsert> = {},
 ) {
   const id = randomUUID();
-  await server.db
-    .insert(media)
-    .values({
-      id,
-      ownerId,
-      purpose,
-      kind: 'image',
-      status: 'approved',
-      width: 64,
-      height: 48,
-      ...overrides,
-    });
+  await server.db.insert(media).values({
+    id,
+    ownerId,
+    purpose,
+    kind: 'image',
+    status: 'approved',
+    width: 64,
+    height: 48,
+    ...overrides,
+  });
   return id;
 }
 

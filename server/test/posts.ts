@@ -27,17 +27,15 @@ export async function createPaidPost(
   const mediaIds = [
     await createMedia(server, starId, 'paid_post', { targetType: 'paid_post', targetId: id }),
   ];
-  await server.db
-    .insert(paidPosts)
-    .values({
-      id,
-      starId,
-      title: 'Backstage',
-      caption: '',
-      priceCents: 299,
-      mediaIds,
-      visibility: 'visible',
-      ...overrides,
-    });
+  await server.db.insert(paidPosts).values({
+    id,
+    starId,
+    title: 'Backstage',
+    caption: '',
+    priceCents: 299,
+    mediaIds,
+    visibility: 'visible',
+    ...overrides,
+  });
   return id;
 }

@@ -4,7 +4,9 @@ import { RTCPeerConnection, useOPUS, useVP8 } from 'werift';
 /** The LAN address, which a phone needs, or loopback on a computer without a network. */
 function findHostAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
-  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
+  return (
+    addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1'
+  );
 }
 
 /**

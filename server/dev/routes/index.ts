@@ -18,7 +18,8 @@ export function createDevRouter(context: AppContext, providers: FakeProviders): 
   const routes = [
     ...createAccountDevRoutes(providers),
     ...createPaymentDevRoutes(providers),
-    ...postsDevRoutes, ...callsDevRoutes,
+    ...postsDevRoutes,
+    ...callsDevRoutes,
     ...quizzesDevRoutes,
     ...fanGroupsDevRoutes,
     ...eventsDevRoutes,

@@ -13,8 +13,22 @@ export const postsDevRoutes: Route[] = [
     response: z.object({ id: z.string() }),
     async handler({ context, body }) {
       const id = randomUUID();
-      const mediaId = await createArtworkMedia(context, 'scene-backstage', { ownerId: body.starId, purpose: 'paid_post', targetType: 'paid_post', targetId: id });
-      await context.db.insert(paidPosts).values({ ...body, id, caption: '', priceCents: 299, mediaIds: [mediaId], visibility: 'visible' });
+      const mediaId = await createArtworkMedia(context, 'scene-backstage', {
+        ownerId: body.starId,
+        purpose: 'paid_post',
+        targetType: 'paid_post',
+        targetId: id,
+      });
+      await context.db
+        .insert(paidPosts)
+        .values({
+          ...body,
+          id,
+          caption: '',
+          priceCents: 299,
+          mediaIds: [mediaId],
+          visibility: 'visible',
+        });
       return { id };
     },
   }),

@@ -32,7 +32,8 @@ const SEED_STEPS = [
   seedAuditions,
   seedAds,
   seedModeration,
-  seedEarnings, seedOversight,
+  seedEarnings,
+  seedOversight,
 ];
 
 /** Fills an empty database with demo content, with times relative to now. */

@@ -180,7 +180,12 @@ async function seedSession(context: AppContext, people: People, demo: DemoSessio
   await sellAudienceSeats(context, id, demo.audienceCount);
   if (isPast) await holdSession(context, id, await findFreeStartAt(context, starId, demo));
   if (!demo.passedFans) return;
-  await passLearners(context, starId, id, demo.passedFans.map((fan) => people.fans[fan]));
+  await passLearners(
+    context,
+    starId,
+    id,
+    demo.passedFans.map((fan) => people.fans[fan]),
+  );
   const seatIds = (await listSeats(context, id)).map((seat) => seat.id);
   await context.db
     .update(certificates)

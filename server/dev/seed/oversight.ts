@@ -56,9 +56,16 @@ async function createPendingPost(
 
 async function seedTerms(context: AppContext, authorId: string) {
   const terms = TERM_KINDS.flatMap((kind) => TERMS[kind].map((text) => ({ kind, text })));
-  await context.db.insert(textTerms).values(
-    terms.map((term, index) => ({ ...term, authorId, normalizedText: term.text.toLowerCase(), createdAt: addMilliseconds(new Date(), -(index + 1) * 2 * DAY_MS) })),
-  );
+  await context.db
+    .insert(textTerms)
+    .values(
+      terms.map((term, index) => ({
+        ...term,
+        authorId,
+        normalizedText: term.text.toLowerCase(),
+        createdAt: addMilliseconds(new Date(), -(index + 1) * 2 * DAY_MS),
+      })),
+    );
 }
 
 interface PastCase {
@@ -68,24 +75,47 @@ interface PastCase {
   waitMinutes: number;
 }
 
-async function createClosedCase(context: AppContext, source: 'report' | 'appeal', { authorId, staffId, closedAt, waitMinutes }: PastCase) {
+async function createClosedCase(
+  context: AppContext,
+  source: 'report' | 'appeal',
+  { authorId, staffId, closedAt, waitMinutes }: PastCase,
+) {
   const snapshot = { text: 'Cheap followers, best price, ask me how', mediaIds: [] };
-  const { id } = await insertCase(context, { source, authorId, snapshot, targetType: 'group_message', targetId: randomUUID(), status: 'closed' });
+  const { id } = await insertCase(context, {
+    source,
+    authorId,
+    snapshot,
+    targetType: 'group_message',
+    targetId: randomUUID(),
+    status: 'closed',
+  });
   const createdAt = addMilliseconds(closedAt, -waitMinutes * MINUTE_MS);
   await updateCase(context, id, { createdAt, closedAt, dueAt: getDeadline('normal', createdAt) });
   const action = source === 'appeal' ? 'appeal.decide' : 'case.decide';
-  await context.db.insert(auditEntries).values({ actorId: staffId, action, targetId: id, createdAt: closedAt });
+  await context.db
+    .insert(auditEntries)
+    .values({ actorId: staffId, action, targetId: id, createdAt: closedAt });
   return id;
 }
 
 /** Past decisions, for the dashboard and the audit log. */
 async function seedCaseHistory(context: AppContext, staffIds: string[]) {
-  const { id: authorId } = await createUser(context, 'fan', { displayName: 'Follower Boost', createdAt: addMilliseconds(new Date(), -30 * DAY_MS) });
-  const ages = DAILY_CASE_COUNTS.flatMap((count, dayIndex) => Array.from({ length: count }, (_, index) => (dayIndex + (index + 0.5) / count) * DAY_MS));
+  const { id: authorId } = await createUser(context, 'fan', {
+    displayName: 'Follower Boost',
+    createdAt: addMilliseconds(new Date(), -30 * DAY_MS),
+  });
+  const ages = DAILY_CASE_COUNTS.flatMap((count, dayIndex) =>
+    Array.from({ length: count }, (_, index) => (dayIndex + (index + 0.5) / count) * DAY_MS),
+  );
   for (const [index, ageMs] of ages.entries()) {
     const staffId = staffIds[index % staffIds.length] ?? '';
     const closedAt = addMilliseconds(new Date(), -ageMs);
-    const pastCase = { authorId, staffId, closedAt, waitMinutes: WAIT_MINUTES[index % WAIT_MINUTES.length] ?? 0 };
+    const pastCase = {
+      authorId,
+      staffId,
+      closedAt,
+      waitMinutes: WAIT_MINUTES[index % WAIT_MINUTES.length] ?? 0,
+    };
     const isGranted = index % GRANT_STRIDE === 0;
     const decision = await insertDecision(context, {
       caseId: await createClosedCase(context, 'report', pastCase),
@@ -97,7 +127,11 @@ async function seedCaseHistory(context: AppContext, staffIds: string[]) {
       createdAt: closedAt,
     });
     if (index % APPEAL_STRIDE !== 0) continue;
-    const appealCase = { ...pastCase, staffId: staffIds[(index + 1) % staffIds.length] ?? '', closedAt: addMilliseconds(closedAt, 30 * MINUTE_MS) };
+    const appealCase = {
+      ...pastCase,
+      staffId: staffIds[(index + 1) % staffIds.length] ?? '',
+      closedAt: addMilliseconds(closedAt, 30 * MINUTE_MS),
+    };
     await context.db.insert(appeals).values({
       decisionId: decision.id,
       caseId: await createClosedCase(context, 'appeal', appealCase),

@@ -238,13 +238,11 @@ export const seedPosts: SeedStep = async (context, people) => {
       priceCents: post.priceCents,
       mediaIds: values.mediaIds,
     };
-    await context.db
-      .insert(paidPosts)
-      .values({
-        ...values,
-        ...revision,
-        ...(post.isPending && { revision, submittedAt: values.publishedAt }),
-      });
+    await context.db.insert(paidPosts).values({
+      ...values,
+      ...revision,
+      ...(post.isPending && { revision, submittedAt: values.publishedAt }),
+    });
     if (post.priceCents === 199)
       await createPurchase(context, people.fans.niamh, 'post', values.id);
   }

@@ -114,7 +114,9 @@ async function seedAnswers(
     const drawFraction = (salt: string) => hashToFraction(`${quiz.question}:${index}:${salt}`);
     // The mean of two draws favors the middle options, as a crowd does.
     const fraction = (drawFraction('first') + drawFraction('second')) / 2;
-    return drawFraction('plays') < 0.8 ? [{ userId, choice: Math.floor(fraction * quiz.options.length) }] : [];
+    return drawFraction('plays') < 0.8
+      ? [{ userId, choice: Math.floor(fraction * quiz.options.length) }]
+      : [];
   });
   const answeredAt = addMilliseconds(quiz.opensAt, HOUR_MS);
   await context.db

@@ -1,4 +1,4 @@
-import express, { type Express, type Router } from 'express';
+import express, { type Express, type RequestHandler, type Router } from 'express';
 import helmet from 'helmet';
 import type { AppContext } from '../context.js';
 import type { Feature } from '../feature.js';
@@ -32,6 +32,22 @@ function mountRoute(router: Router, context: AppContext, route: Route): void {
   });
 }
 
+const getFirstSegment = (path: string) => path.split('/', 2)[1];
+
+/** Express tests routes one by one, so they are grouped by the first segment of their path. */
+function createDispatcher(context: AppContext, routes: Route[]): RequestHandler {
+  const routers = new Map(routes.map(({ path }) => [getFirstSegment(path), express.Router()]));
+  routers.forEach((router, segment) =>
+    routes
+      .filter(({ path }) => getFirstSegment(path) === segment)
+      .forEach((route) => mountRoute(router, context, route)),
+  );
+  return (request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
+}
+
 export function createApp(
   context: AppContext,
   features: Record<string, Feature>,
@@ -47,9 +63,12 @@ export function createApp(
   app.use('/delete-account', express.urlencoded({ limit: MAX_BODY_BYTES }));
   app.use(express.json({ limit: MAX_BODY_BYTES }));
 
-  for (const feature of Object.values(features)) {
-    feature.routes?.forEach((route) => mountRoute(app, context, route));
-  }
+  app.use(
+    createDispatcher(
+      context,
+      Object.values(features).flatMap((feature) => feature.routes ?? []),
+    ),
+  );
   const openApiDocument = buildOpenApiDocument(features);
   app.get('/openapi.json', (_request, response) => response.json(openApiDocument));
 

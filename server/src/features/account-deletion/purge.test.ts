@@ -119,7 +119,8 @@ describe('before the purge', () => {
       'auditions',
       'banned_identifiers',
       'cases',
-      'live_calls', 'media',
+      'live_calls',
+      'media',
       'qa_offers',
       'qa_threads',
       'quizzes',
@@ -160,7 +161,8 @@ describe('after the purge', () => {
     expect((await findTablesContaining(star.displayName)).sort()).toEqual([
       'public.auditions',
       'public.cases',
-      'public.quizzes', 'public.users',
+      'public.quizzes',
+      'public.users',
     ]);
   });
 

@@ -138,7 +138,8 @@ describe('judging', () => {
 
   it('counts a video in the queue until it has a decision', async () => {
     const { path } = await openAudition();
-    const getCount = async () => (await staff.api.get('/staff/auditions/queue')).body.undecidedCount;
+    const getCount = async () =>
+      (await staff.api.get('/staff/auditions/queue')).body.undecidedCount;
     const initialCount = await getCount();
     await submitJudgedVideo(path, 'shortlist');
     await submitVideo(path, await createFan(server));

@@ -81,9 +81,22 @@ export async function getJudgingQueue({ db }: AppContext) {
   const [queue] = await db
     .select({ undecidedCount: count() })
     .from(auditions)
-    .innerJoin(auditionEntries, and(eq(auditionEntries.auditionId, auditions.id), eq(auditionEntries.round, auditions.currentRound)))
+    .innerJoin(
+      auditionEntries,
+      and(
+        eq(auditionEntries.auditionId, auditions.id),
+        eq(auditionEntries.round, auditions.currentRound),
+      ),
+    )
     .innerJoin(auditionSubmissions, isLatestSubmission)
-    .where(and(isNull(auditions.completedAt), ne(auditions.visibility, 'deleted'), hasActiveEntrant, buildDecisionFilter('undecided')));
+    .where(
+      and(
+        isNull(auditions.completedAt),
+        ne(auditions.visibility, 'deleted'),
+        hasActiveEntrant,
+        buildDecisionFilter('undecided'),
+      ),
+    );
   return requireFound(queue, 'Judging queue');
 }
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.js';
-import { decideSubmission, getJudgingProgress, getJudgingQueue, listSubmissions } from './judging.js';
+import {
+  decideSubmission,
+  getJudgingProgress,
+  getJudgingQueue,
+  listSubmissions,
+} from './judging.js';
 import { cancelAudition, saveAudition } from './management.js';
 import { getAudition } from './queries.js';
 import { publishRound } from './results.js';

@@ -20,7 +20,9 @@ export const consoleFeature: Feature = {
       path: '/staff/submission-counts',
       operationId: 'getSubmissionCounts',
       access: 'staff',
-      response: z.object({ starApplicationCount: z.number(), paidPostCount: z.number() }).meta({ id: 'SubmissionCounts' }),
+      response: z
+        .object({ starApplicationCount: z.number(), paidPostCount: z.number() })
+        .meta({ id: 'SubmissionCounts' }),
       handler: ({ context }) => countSubmissions(context),
     }),
   ],

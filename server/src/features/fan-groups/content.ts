@@ -23,7 +23,11 @@ async function listSurroundingMessages({ db }: AppContext, message: MessageRow) 
       .limit(NEIGHBOR_COUNT);
   const earlierMessages = await listNeighbors(lt(createdAt, message.createdAt), desc(createdAt));
   const laterMessages = await listNeighbors(gt(createdAt, message.createdAt), asc(createdAt));
-  return [...earlierMessages.reverse(), { ...message, authorId: message.senderId }, ...laterMessages];
+  return [
+    ...earlierMessages.reverse(),
+    { ...message, authorId: message.senderId },
+    ...laterMessages,
+  ];
 }
 
 /** A read marker outlives the membership, so someone who left over a message can report it. */

@@ -6,6 +6,8 @@ export const PRICE_TIERS_CENTS = [
   14999, 19999, 29999, 49999, 99999,
 ] as const;
 
-export const priceTierSchema = z.literal(PRICE_TIERS_CENTS).meta({ id: 'PriceTier', type: 'integer', enum: [...PRICE_TIERS_CENTS] });
+export const priceTierSchema = z
+  .literal(PRICE_TIERS_CENTS)
+  .meta({ id: 'PriceTier', type: 'integer', enum: [...PRICE_TIERS_CENTS] });
 
 export const getStoreProductId = (amountCents: number) => `footlight.tier.${amountCents}`;

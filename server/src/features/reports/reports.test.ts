@@ -1,7 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { listNotificationTypes } from '../../../test/inbox.js';
-import { APPROVAL, canSeeActivity, closeCase, createReportedActivity, getLatestCase, getRestrictions, REMOVAL, reportItem, sanctionUser, sendReport } from '../../../test/moderation.js';
+import {
+  APPROVAL,
+  canSeeActivity,
+  closeCase,
+  createReportedActivity,
+  getLatestCase,
+  getRestrictions,
+  REMOVAL,
+  reportItem,
+  sanctionUser,
+  sendReport,
+} from '../../../test/moderation.js';
 import { createActivity } from '../../../test/posts.js';
 import { startTestServer } from '../../../test/server.js';
 import { createFan, createStaff, createStar } from '../../../test/users.js';

@@ -2,7 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { approveMedia, createMedia, uploadImage } from '../../../test/media.js';
 import { listNotificationTypes } from '../../../test/inbox.js';
-import { APPROVAL, canSeeActivity, closeCase, createReportedActivity, getLatestCase, getLatestDecision, getRestrictions, REMOVAL, reportItem, sendDecision } from '../../../test/moderation.js';
+import {
+  APPROVAL,
+  canSeeActivity,
+  closeCase,
+  createReportedActivity,
+  getLatestCase,
+  getLatestDecision,
+  getRestrictions,
+  REMOVAL,
+  reportItem,
+  sendDecision,
+} from '../../../test/moderation.js';
 import { createActivity, createPaidPost } from '../../../test/posts.js';
 import { buyItem, listRefunds } from '../../../test/purchases.js';
 import { startTestServer } from '../../../test/server.js';

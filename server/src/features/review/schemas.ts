@@ -96,9 +96,14 @@ const caseDecisionSchema = z
   .meta({ id: 'CaseDecision' });
 
 const caseMessageSchema = z
-  .object({ id: z.string(), author: userSummarySchema, text: z.string(), createdAt: z.date(),
-/** Sent before the reported message. */
-isEarlier: z.boolean() })
+  .object({
+    id: z.string(),
+    author: userSummarySchema,
+    text: z.string(),
+    createdAt: z.date(),
+    /** Sent before the reported message. */
+    isEarlier: z.boolean(),
+  })
   .meta({ id: 'CaseMessage' });
 
 const caseSignalsSchema = z

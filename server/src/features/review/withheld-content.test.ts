@@ -193,7 +193,10 @@ describe('the case of a message', () => {
       `/staff/cases/${(await getLatestCase(server, messageId)).id}`,
     );
 
-    expect(response.body.surroundingMessages).toMatchObject([{ text: 'Who is going on Friday?', isEarlier: true }, { text: 'Good luck to both', isEarlier: false }]);
+    expect(response.body.surroundingMessages).toMatchObject([
+      { text: 'Who is going on Friday?', isEarlier: true },
+      { text: 'Good luck to both', isEarlier: false },
+    ]);
     expect(response.body.coordinationSignals).toContain('rival_group');
   });
 });

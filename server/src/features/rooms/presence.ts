@@ -64,7 +64,10 @@ async function updateMembers(
 export async function updateSession(
   context: AppContext,
   key: SessionKey,
-  changes: Pick<typeof roomMembers.$inferInsert, 'feedId' | 'isMicrophoneOn' | 'isCameraOn' | 'isReady'>,
+  changes: Pick<
+    typeof roomMembers.$inferInsert,
+    'feedId' | 'isMicrophoneOn' | 'isCameraOn' | 'isReady'
+  >,
 ): Promise<void> {
   await updateMembers(context, matchSession(key), changes);
   publishRoomChange(context, key.roomId);

@@ -51,7 +51,11 @@ export type RoomStateEvent = z.infer<typeof roomStateEvent>;
 export type RoomEvent =
   RoomStateEvent | z.infer<typeof roomOfferEvent> | z.infer<typeof roomClosedEvent>;
 
-export const deviceStateSchema = z.object({ isMicrophoneOn: z.boolean(), isCameraOn: z.boolean(), isReady: z.boolean().default(true) });
+export const deviceStateSchema = z.object({
+  isMicrophoneOn: z.boolean(),
+  isCameraOn: z.boolean(),
+  isReady: z.boolean().default(true),
+});
 
 export const joinInputSchema = z.object({
   roomId: z.uuid(),

@@ -2,7 +2,18 @@ import { and, eq, ne } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createMedia } from '../../../test/media.js';
 import { listNotificationTypes } from '../../../test/inbox.js';
-import { APPROVAL, canSeeActivity, closeCase, createReportedActivity, getLatestCase, getLatestDecision, getRestrictions, REMOVAL, sanctionUser, sendDecision } from '../../../test/moderation.js';
+import {
+  APPROVAL,
+  canSeeActivity,
+  closeCase,
+  createReportedActivity,
+  getLatestCase,
+  getLatestDecision,
+  getRestrictions,
+  REMOVAL,
+  sanctionUser,
+  sendDecision,
+} from '../../../test/moderation.js';
 import { startTestServer } from '../../../test/server.js';
 import { createFan, createStaff, type TestUser } from '../../../test/users.js';
 import { users } from '../../db/schema/users.js';

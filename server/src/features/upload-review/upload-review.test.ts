@@ -5,7 +5,13 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { getArtworkPath } from '../../../dev/seed/artwork.js';
 import { createImageBuffer, createMedia, uploadFile } from '../../../test/media.js';
 import { listNotificationTypes } from '../../../test/inbox.js';
-import { APPROVAL, canSeeActivity, closeCase, getLatestCase, getLatestDecision } from '../../../test/moderation.js';
+import {
+  APPROVAL,
+  canSeeActivity,
+  closeCase,
+  getLatestCase,
+  getLatestDecision,
+} from '../../../test/moderation.js';
 import { startTestServer } from '../../../test/server.js';
 import { createFan, createStaff, createStar, type TestUser } from '../../../test/users.js';
 import { blockedMediaHashes, media } from '../../db/schema/media.js';

@@ -19,12 +19,10 @@ function WeekCard({ summary }: { summary: EarningsSummary }) {
   const otherCents = summary.sources
     .slice(NAMED_SOURCE_COUNT)
     .reduce((sum, { netCents }) => sum + netCents, 0);
-  const amounts = summary.sources
-    .slice(0, NAMED_SOURCE_COUNT)
-    .map(({ source, netCents }) => ({
-      label: t(`sources.${source}`),
-      value: formatWholeMoney(netCents),
-    }));
+  const amounts = summary.sources.slice(0, NAMED_SOURCE_COUNT).map(({ source, netCents }) => ({
+    label: t(`sources.${source}`),
+    value: formatWholeMoney(netCents),
+  }));
   const otherAmounts =
     otherCents > 0 ? [{ label: t('otherSources'), value: formatWholeMoney(otherCents) }] : [];
   return (

@@ -9,7 +9,7 @@ import { recordPayout } from '@/api/generated/earnings';
 import { useAction } from '@/api/useAction';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { formatMoneyInput, parseMoney } from '@/lib/moneyInput';
+import { amountSchema, toAmountText } from '@/lib/amountInput';
 import { earningKeys } from '../hooks/useEarnings';
 
 export function PayoutForm({
@@ -23,20 +23,17 @@ export function PayoutForm({
   const { id: starId, balanceCents } = balance;
   const [payoutId] = useState(randomUUID);
   const schema = z.object({
-    amount: z
-      .string()
-      .transform((text) => parseMoney(text) ?? 0)
-      .pipe(
-        z
-          .number()
-          .min(1, t('payouts.amountInvalid'))
-          .max(balanceCents, t('errors.payout_exceeds_balance', { balanceCents })),
-      ),
+    amount: amountSchema.pipe(
+      z
+        .number()
+        .min(1, t('payouts.amountInvalid'))
+        .max(balanceCents, t('errors.payout_exceeds_balance', { balanceCents })),
+    ),
     reference: z.string().trim().min(1, t('payouts.referenceRequired')),
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { amount: formatMoneyInput(balanceCents), reference: '' },
+    defaultValues: { amount: toAmountText(balanceCents), reference: '' },
   });
   const submission = useAction(
     ({ amount, reference }: z.output<typeof schema>) =>

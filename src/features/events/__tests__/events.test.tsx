@@ -13,12 +13,6 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [null, mockRequestPermission],
 }));
 
-// The two-week `gcTime` of an offline query would start a timer that keeps Jest running.
-jest.mock('@/api/queryClient', () => ({
-  ...jest.requireActual('@/api/queryClient'),
-  OFFLINE_QUERY_OPTIONS: {},
-}));
-
 const star = createUserSummary();
 const params = { sessionId: 'event-1', meetupId: 'event-1' };
 const getTimeInHours = (hours: number) => new Date(Date.now() + hours * 3600_000).toISOString();

@@ -10,7 +10,7 @@ import {
   type MeetupInput,
 } from '@/api/generated/api.schemas';
 import { toPriceTier } from '@/features/payments/components/PriceTierField';
-import { formatMoneyInput, parseMoney } from '@/lib/moneyInput';
+import { amountSchema, toAmountText } from '@/lib/amountInput';
 import { getDeviceTimeZone } from '@/lib/timeZone';
 import { getEventType } from '../eventKinds';
 
@@ -72,13 +72,14 @@ export function createEventSchema(t: TFunction<'events'>) {
     );
     if (values.type !== 'offline') return;
 
-    const priceCents = parseMoney(values.cardPrice) ?? 0;
+    const price = amountSchema.safeParse(values.cardPrice);
+    const priceCents = price.data ?? 0;
     requireCondition(values.venueName !== '', 'venueName', t('editor.venueRequired'));
     requireCondition(values.venueAddress !== '', 'venueAddress', t('editor.addressRequired'));
     requireCondition(
       priceCents >= CARD_PRICE_RANGE.minCents && priceCents <= CARD_PRICE_RANGE.maxCents,
       'cardPrice',
-      t('editor.priceRange', CARD_PRICE_RANGE),
+      price.error?.issues[0]?.message ?? t('editor.priceRange', CARD_PRICE_RANGE),
     );
   });
 }
@@ -113,7 +114,7 @@ export function getEditedEventValues(event: EditedEvent): EventFormValues {
     capacity: String(event.capacity),
     priceTier: toPriceTier(event.priceCents),
     ...(venue && {
-      cardPrice: formatMoneyInput(event.priceCents),
+      cardPrice: toAmountText(event.priceCents),
       venueName: venue.name,
       venueAddress: venue.address,
       timeZone: venue.timeZone,
@@ -131,7 +132,7 @@ const getOfflineTerms = (values: EventFormValues) => ({
   localStartAt: dayjs(values.startAt).format('YYYY-MM-DDTHH:mm'),
   venue: { name: values.venueName, address: values.venueAddress, timeZone: values.timeZone },
   capacity: Number(values.capacity),
-  priceCents: parseMoney(values.cardPrice) ?? 0,
+  priceCents: amountSchema.parse(values.cardPrice),
 });
 
 export function toSessionInput(

@@ -6,7 +6,6 @@ import { useServices } from '@/services/ServicesContext';
 import type { CameraFacing, DeviceKind, DeviceProblem, MediaTrack } from '@/services/webrtc';
 
 export type LocalDevice = ReturnType<typeof useDevice>;
-export type LocalMedia = ReturnType<typeof useLocalMedia>;
 
 function subscribeToAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);

@@ -9,7 +9,7 @@ import { acceptAuctionPolicy, placeBid } from '@/api/generated/auctions';
 import { useAction } from '@/api/useAction';
 import { formatMoney } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
-import { readAmount } from '../money/amountInput';
+import { readAmount } from '@/lib/amountInput';
 import { shopKeys } from '../shopKeys';
 
 const MAX_BID_FACTOR = 10;

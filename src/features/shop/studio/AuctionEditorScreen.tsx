@@ -15,7 +15,7 @@ import { IconText } from '@/components/ui/Notice';
 import { QueryScreen } from '@/components/ui/Screen';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { useAuction } from '../auctions/useAuctions';
-import { createPriceSchema, toAmountText } from '../money/amountInput';
+import { createPriceSchema, toAmountText } from '@/lib/amountInput';
 import { ListingEditor, ListingKindControl } from './ListingEditor';
 import { createListingShape } from './listingForm';
 

@@ -13,7 +13,7 @@ import { IconText } from '@/components/ui/Notice';
 import { QueryScreen } from '@/components/ui/Screen';
 import { HStack, VStack } from '@/components/ui/Stack';
 import { useMarketItem } from '../market/useMarket';
-import { createPriceSchema, toAmountText } from '../money/amountInput';
+import { createPriceSchema, toAmountText } from '@/lib/amountInput';
 import { ListingEditor, ListingKindControl } from './ListingEditor';
 import { createListingShape, createStockSchema } from './listingForm';
 

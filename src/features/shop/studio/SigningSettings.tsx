@@ -13,7 +13,7 @@ import { ListGroup, ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAccount } from '@/stores/authStore';
-import { createPriceSchema, toAmountText } from '../money/amountInput';
+import { createPriceSchema, toAmountText } from '@/lib/amountInput';
 import { shopKeys } from '../shopKeys';
 import { useSigningTerms } from '../souvenirs/useSouvenirs';
 

@@ -25,7 +25,8 @@ const EMAIL_PATTERN =
   /(?<![\w.+-])[\w.+-]{1,64}(?:@[\w-]{1,63}\.[a-z]{2,}[\w.]*| ?(?:at|@|[([]at[)\]]) ?(?:gmail|hotmail|yahoo|outlook|icloud) ?(?:dot|\.) ?com)/g;
 const NUMBER_PATTERN = /(?<![\w/=#$.,-])\+?\(?\d(?:[ .()-]{0,2}\d){8,14}(?![\w/])/g;
 /** International, North American with separators, or national with a leading zero. */
-const PHONE_FORMAT_PATTERN = /^(?:\+|\(?\d{3}[).-] ?\d{3}[ .-]\d{4}$|0[1-9]\d{1,3} ?\d{3,4} ?\d{3,4}$)/;
+const PHONE_FORMAT_PATTERN =
+  /^(?:\+|\(?\d{3}[).-] ?\d{3}[ .-]\d{4}$|0[1-9]\d{1,3} ?\d{3,4} ?\d{3,4}$)/;
 const PHONE_CONTEXT_PATTERN =
   /\b(?:call|text|phone|mobile|cell|whatsapp|(?:my|his|her|real) number|llama(?:me|lo|la)?|telefono|movil|celular|(?:mi|su) numero)\b\D{0,20}$/;
 const PHONE_CONTEXT_LENGTH = 40;

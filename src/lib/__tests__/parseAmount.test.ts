@@ -1,4 +1,4 @@
-import { parseAmount } from '../money/parseAmount';
+import { parseAmount } from '../parseAmount';
 
 describe('parseAmount', () => {
   it.each([

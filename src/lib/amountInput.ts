@@ -20,16 +20,17 @@ export function toAmountText(amountCents: number | null | undefined): string {
   return (amountCents / 100).toFixed(digitCount).replace('.', getDecimalSeparator());
 }
 
-/** Turns the text of a price field into cents. */
+/** Turns typed text into cents. */
+export const amountSchema = z.string().transform((text, context) => {
+  const result = readAmount(text);
+  if ('amountCents' in result) return result.amountCents;
+  context.addIssue({ code: 'custom', message: result.message });
+  return z.NEVER;
+});
+
 export function createPriceSchema(maximumCents: number) {
   const rangeMessage = i18n.t('shop:amount.range', { minimumCents: MIN_PRICE_CENTS, maximumCents });
-  return z
-    .string()
-    .transform((text, context) => {
-      const result = readAmount(text);
-      if ('amountCents' in result) return result.amountCents;
-      context.addIssue({ code: 'custom', message: result.message });
-      return z.NEVER;
-    })
-    .pipe(z.number().min(MIN_PRICE_CENTS, rangeMessage).max(maximumCents, rangeMessage));
+  return amountSchema.pipe(
+    z.number().min(MIN_PRICE_CENTS, rangeMessage).max(maximumCents, rangeMessage),
+  );
 }
