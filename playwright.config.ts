@@ -21,6 +21,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: Number(process.env.E2E_WORKERS ?? 2),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     ...CONTEXT_OPTIONS,

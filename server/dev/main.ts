@@ -42,6 +42,7 @@ await seedDatabase(context);
 const server = await startServer(context, createDevRouter(context, providers));
 
 console.log(`API: http://localhost:${server.port}`);
+console.log('Preview, once the app has started: http://localhost:8081');
 console.log(`Test logins: ${TEST_LOGINS.join(', ')}`);
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

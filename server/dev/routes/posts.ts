@@ -19,16 +19,14 @@ export const postsDevRoutes: Route[] = [
         targetType: 'paid_post',
         targetId: id,
       });
-      await context.db
-        .insert(paidPosts)
-        .values({
-          ...body,
-          id,
-          caption: '',
-          priceCents: 299,
-          mediaIds: [mediaId],
-          visibility: 'visible',
-        });
+      await context.db.insert(paidPosts).values({
+        ...body,
+        id,
+        caption: '',
+        priceCents: 299,
+        mediaIds: [mediaId],
+        visibility: 'visible',
+      });
       return { id };
     },
   }),

@@ -56,16 +56,14 @@ async function createPendingPost(
 
 async function seedTerms(context: AppContext, authorId: string) {
   const terms = TERM_KINDS.flatMap((kind) => TERMS[kind].map((text) => ({ kind, text })));
-  await context.db
-    .insert(textTerms)
-    .values(
-      terms.map((term, index) => ({
-        ...term,
-        authorId,
-        normalizedText: term.text.toLowerCase(),
-        createdAt: addMilliseconds(new Date(), -(index + 1) * 2 * DAY_MS),
-      })),
-    );
+  await context.db.insert(textTerms).values(
+    terms.map((term, index) => ({
+      ...term,
+      authorId,
+      normalizedText: term.text.toLowerCase(),
+      createdAt: addMilliseconds(new Date(), -(index + 1) * 2 * DAY_MS),
+    })),
+  );
 }
 
 interface PastCase {

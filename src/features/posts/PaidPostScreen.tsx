@@ -1,3 +1,4 @@
+import { BlurView } from 'expo-blur';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Images from 'lucide-react-native/icons/images';
@@ -111,6 +112,7 @@ function LockedPost({ post }: { post: PaidPost }) {
         {post.previewUrls.map((url) => (
           <View key={url} style={styles.lockedThumbnail}>
             <RemoteImage url={url} style={StyleSheet.absoluteFill} />
+            <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
             <Lock size={16} color={colors.textPrimary} />
           </View>
         ))}
