@@ -2,6 +2,7 @@ import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { AppContext } from '../../src/context.js';
 import { callSlots } from '../../src/db/schema/calls.js';
+import { purchases } from '../../src/db/schema/ledger.js';
 import { scheduleEntries } from '../../src/db/schema/schedule.js';
 import { users } from '../../src/db/schema/users.js';
 import { runTransaction } from '../../src/db/transaction.js';
@@ -34,6 +35,12 @@ async function clearSchedule(context: AppContext, starId: string, from: Date, to
       ),
     );
   const ids = entries.map(({ id }) => id);
+  // `lockCall` takes the purchase before the slot; the opposite order would deadlock with it.
+  await context.db
+    .select()
+    .from(purchases)
+    .where(inArray(purchases.itemId, ids))
+    .for('no key update');
   await removeScheduleEntries(context, ids);
   const slots = await context.db
     .update(callSlots)
