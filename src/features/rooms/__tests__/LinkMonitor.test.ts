@@ -11,7 +11,7 @@ function createMonitor(...samples: Partial<LinkSample>[]): LinkMonitor {
       sentLossRate: 0,
       packetsLost: 0,
       packetsReceived: 0,
-      microphoneLevel: 0,
+      audioEnergy: 0,
       ...sample,
     });
   }

@@ -9,7 +9,7 @@ const MIN_WINDOW_PACKET_COUNT = 50;
 
 const statsEntrySchema = z.object({
   type: z.string(),
-  audioLevel: z.number().optional(),
+  totalAudioEnergy: z.number().default(0),
   bytesReceived: z.number().default(0),
   responsesReceived: z.number().default(0),
   currentRoundTripTime: z.number().default(0),
@@ -26,7 +26,8 @@ export interface LinkSample {
   sentLossRate: number;
   packetsLost: number;
   packetsReceived: number;
-  microphoneLevel: number;
+  /** The microphone's squared level, summed over time in seconds. */
+  audioEnergy: number;
 }
 
 export async function readLinkSample(connection: PeerConnection): Promise<LinkSample> {
@@ -36,7 +37,7 @@ export async function readLinkSample(connection: PeerConnection): Promise<LinkSa
     if (result.success) entries.push(result.data);
   });
   const listValues = (type: string, key: Exclude<keyof StatsEntry, 'type'>) =>
-    entries.filter((entry) => entry.type === type).map((entry) => entry[key] ?? 0);
+    entries.filter((entry) => entry.type === type).map((entry) => entry[key]);
   const sumValues = (...parameters: Parameters<typeof listValues>) =>
     listValues(...parameters).reduce((sum, value) => sum + value, 0);
   return {
@@ -47,7 +48,7 @@ export async function readLinkSample(connection: PeerConnection): Promise<LinkSa
     sentLossRate: Math.max(0, ...listValues('remote-inbound-rtp', 'fractionLost')),
     packetsLost: sumValues('inbound-rtp', 'packetsLost'),
     packetsReceived: sumValues('inbound-rtp', 'packetsReceived'),
-    microphoneLevel: Math.max(0, ...listValues('media-source', 'audioLevel')),
+    audioEnergy: sumValues('media-source', 'totalAudioEnergy'),
   };
 }
 
@@ -80,6 +81,13 @@ export class LinkMonitor {
     const lostCount = Math.max(0, last.packetsLost - first.packetsLost);
     const packetCount = lostCount + last.packetsReceived - first.packetsReceived;
     return packetCount < MIN_WINDOW_PACKET_COUNT ? 0 : lostCount / packetCount;
+  }
+
+  /** Over the whole last interval: the instantaneous `audioLevel` misses sounds between samples. */
+  get microphoneLevel(): number {
+    const energy =
+      (this.samples.at(-1)?.audioEnergy ?? 0) - (this.samples.at(-2)?.audioEnergy ?? 0);
+    return Math.min(1, Math.sqrt(Math.max(0, energy) / (SAMPLE_INTERVAL_MS / 1000)));
   }
 
   get latestSample(): LinkSample | undefined {

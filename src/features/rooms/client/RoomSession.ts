@@ -203,7 +203,7 @@ export class RoomSession {
     this.options.onSample({
       quality: rateConnection(links.map(({ monitor }) => monitor)),
       isVideoSuspended: this.suspendedSampleCount > 0,
-      microphoneLevel: this.publisher?.monitor.latestSample?.microphoneLevel ?? 0,
+      microphoneLevel: this.publisher?.monitor.microphoneLevel ?? 0,
     });
   }
 }
