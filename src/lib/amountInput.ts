@@ -4,12 +4,16 @@ import { i18n } from '@/i18n';
 import { parseAmount } from './parseAmount';
 
 const MIN_PRICE_CENTS = 100;
+const DECIMAL_COMMA_PATTERN = /,\d{2}\D*$/;
 
 const getDecimalSeparator = () => getLocales()[0].decimalSeparator ?? '.';
 
 /** Parses typed text; `message` says how to correct it. */
-export function readAmount(text: string): { amountCents: number } | { message: string } {
-  const result = parseAmount(text, getDecimalSeparator());
+export function readAmount(
+  text: string,
+  decimalSeparator = getDecimalSeparator(),
+): { amountCents: number } | { message: string } {
+  const result = parseAmount(text, decimalSeparator);
   return 'problem' in result ? { message: i18n.t(`shop:amount.${result.problem}`) } : result;
 }
 
@@ -20,9 +24,9 @@ export function toAmountText(amountCents: number | null | undefined): string {
   return (amountCents / 100).toFixed(digitCount).replace('.', getDecimalSeparator());
 }
 
-/** Turns typed text into cents. */
+/** Turns typed text into cents. Unlike a binding bid, it reads "32,50" as 32.50 on any device. */
 export const amountSchema = z.string().transform((text, context) => {
-  const result = readAmount(text);
+  const result = readAmount(text, DECIMAL_COMMA_PATTERN.test(text) ? ',' : undefined);
   if ('amountCents' in result) return result.amountCents;
   context.addIssue({ code: 'custom', message: result.message });
   return z.NEVER;
