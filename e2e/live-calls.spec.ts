@@ -29,6 +29,8 @@ test('a call runs from booking to the rating', { tag: '@room' }, async ({ device
   await expect(getText(fan.page, 'Mara is here')).toBeVisible();
   await expect(getText(fan.page, 'We can hear you')).toBeVisible();
   await Promise.all([confirmReady(fan.page), confirmReady(star.page)]);
+  // Media starts at `startAt`, which can be further away than the default timeout.
+  await expect(fan.page.getByTestId('remote-video').first()).toBeVisible({ timeout: 60_000 });
   await Promise.all([expectLiveMedia(fan.page), expectLiveMedia(star.page)]);
 
   await tapButton(fan.page, 'Ask for a photo');
